@@ -1,0 +1,30 @@
+const untranspiledPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'sonner-native',
+  '@shopify/flash-list',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // Metro gives the phone joi's browser build, so the tests use the same one.
+  moduleNameMapper: { '^joi$': 'joi/dist/joi-browser.min.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiledPackages.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // The routes compile inside the first screen test.
+  testTimeout: 180_000,
+};
