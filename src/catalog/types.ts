@@ -1,0 +1,77 @@
+export const KIND_GROUPS = [
+  'appliance',
+  'digital',
+  'home',
+  'vehicle',
+  'furniture',
+  'commercial',
+] as const;
+
+export type KindGroup = (typeof KIND_GROUPS)[number];
+export type Disposal = 'appliance-recycling' | 'pc-recycling';
+
+export interface Note {
+  ja: string;
+  en: string;
+}
+
+export interface Source {
+  id: string;
+  type: 'government' | 'industry' | 'maker';
+  measure: 'average-use' | 'replacement-guide' | 'parts-period';
+  publisherJa: string;
+  publisherEn: string;
+  title: string;
+  /** "2023-03" or "2025"; null where the source is undated. */
+  edition: string | null;
+  url: string | null;
+  /** The third-party page where the figure was read; null where the publisher's own text was. */
+  reportedAt: string | null;
+}
+
+export interface Kind {
+  id: string;
+  group: KindGroup;
+  labelJa: string;
+  labelEn: string;
+  icon: string;
+  searchWords: string[];
+  makerIds: string[];
+  avgUseYears: number | null;
+  avgUseSourceId: string | null;
+  avgUseNote: Note | null;
+  defaultPartsYears: number | null;
+  partsSourceId: string | null;
+  disposal: Disposal | null;
+}
+
+export interface Maker {
+  id: string;
+  nameJa: string;
+  nameEn: string;
+  aliases: string[];
+}
+
+export interface MakerPartsPeriod {
+  makerId: string;
+  kindId: string;
+  partsYears: number;
+  sourceId: string;
+  note: Note | null;
+}
+
+export interface CatalogData {
+  version: string;
+  sources: Source[];
+  kinds: Kind[];
+  makers: Maker[];
+  makerPartsPeriods: MakerPartsPeriod[];
+}
+
+/** A number of years, and who says so. */
+export interface Figure {
+  years: number;
+  /** Null for years that the user typed from their manual. */
+  source: Source | null;
+  note: Note | null;
+}

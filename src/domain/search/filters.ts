@@ -1,0 +1,18 @@
+import type { Catalog } from '../../catalog/createCatalog';
+import type { Timed } from '../timing/timing';
+
+export const SCOPES = ['all', 'household', 'commercial'] as const;
+
+export type Scope = (typeof SCOPES)[number];
+
+export function inScope(items: readonly Timed[], scope: Scope, catalog: Catalog): readonly Timed[] {
+  if (scope === 'all') return items;
+  const scopeOf = (kindId: string): Scope =>
+    catalog.kind(kindId).group === 'commercial' ? 'commercial' : 'household';
+  return items.filter(({ item }) => scopeOf(item.kindId) === scope);
+}
+
+/** A null place stands for every place. */
+export function atPlace(items: readonly Timed[], place: string | null): readonly Timed[] {
+  return place === null ? items : items.filter(({ item }) => item.place === place);
+}
