@@ -1,0 +1,70 @@
+import { EARLIEST_LABEL_YEAR, leadingYear } from './dates';
+import { anyOf, textsAfter } from './patterns';
+import { looksLikePlate } from './plateText';
+
+const MADE_KEYWORD = anyOf(
+  /(?:製造|生産)(?:年月日|年月|年度|年|時期|日)?(?:\(西暦\)|西暦)?|年式/,
+  /\b(?:mfg|mfd|manufactured?|manufacturing|production)\b\.?(?: ?(?:date|year|in|on)\b)?/,
+);
+const ABOUT_ANOTHER_DATE = anyOf(
+  /目標|基準|規格|改正|JIS|IEC/, // standards and energy targets
+  /点検|期限|保証|交換/, // dates still to come
+  /発売|購入|買い?上|設置|据付|施工|発行/, // other events
+  /©|\(c\)|copyright|rights|since/,
+);
+
+const DATE_THEN_MADE =
+  /(?:昭和|平成|令和|\b[SHR]|(?<!\d))(?: ?\d+ ?|元)年(?=[\d 月日~〜-]*(?:製|式|期|[上下]半?期))/g;
+const YEAR_MONTH_THEN_MADE = /\b\d{4}(?:[./-]\d\d?)?(?= ?製(?:造?$|造? ))/g;
+const YEAR_MONTH_THEN_UNIT_NUMBER = /(?<![\w.-])(?:\d\d){1,2}\.[01]\d(?= ?[- ] ?\d{5})/g;
+const DATE_ALONE = anyOf(
+  /^(?:\d{4}|(?:昭和|平成|令和|[SHR]) ?(?:\d\d?|元)) ?年(?: ?\d\d? ?月)?$/,
+  /^(?:\d{4}|[HR]\d\d?)[./-](?:0?[1-9]|1[0-2])(?:[./-]\d\d?)?$/,
+);
+
+export function findYears(lines: readonly string[], currentYear: number): number[] {
+  const yearsOf = (dates: string[]) => {
+    const years = dates.flatMap((date) => leadingYear(date.trim()) ?? []);
+    return [...new Set(years)]
+      .filter((year) => year >= EARLIEST_LABEL_YEAR && year <= currentYear)
+      .sort((a, b) => a - b);
+  };
+
+  const stated = yearsOf(
+    lines.flatMap((line) => [
+      ...afterKeyword(line),
+      ...saidToBeMade(line),
+      ...openingASerial(line),
+    ]),
+  );
+  if (stated.length > 0 || !looksLikePlate(lines)) return stated;
+  return yearsOf(standingAlone(lines));
+}
+
+/** 製造年 2019, 製造:2020年4月, Mfg Date 04/2019. */
+const afterKeyword = (line: string) =>
+  textsAfter(MADE_KEYWORD, line).filter((text) => !/^\d\d年(?:間|以上|を|が)/.test(text));
+
+/** 2019年製, '19年製, 平成25年製, 2019年 7-12月期. */
+const saidToBeMade = (line: string) => [
+  ...(line.match(DATE_THEN_MADE) ?? []),
+  ...(line.match(YEAR_MONTH_THEN_MADE) ?? []),
+];
+
+/** Gas appliances number their units as in 15.03-012345. */
+const openingASerial = (line: string) => line.match(YEAR_MONTH_THEN_UNIT_NUMBER) ?? [];
+
+/** A date on a line of its own. A bare 2019 or H25 counts only if a keyword lacks its value. */
+function standingAlone(lines: readonly string[]): string[] {
+  const keywordLacksValue = lines.some((line) => textsAfter(MADE_KEYWORD, line).includes(''));
+  const isBareYear = (line: string) =>
+    /^(?:\d{4}|[SHR']\d\d?|\d\d\.[01]\d|\w+[ ./]+\d{4})$/.test(line);
+  const awaitsAnotherDate = (line: string) => ABOUT_ANOTHER_DATE.test(line) && !/\d/.test(line);
+
+  return lines.filter(
+    (line, index) =>
+      (DATE_ALONE.test(line) ||
+        (keywordLacksValue && isBareYear(line) && !ABOUT_ANOTHER_DATE.test(line))) &&
+      !awaitsAnotherDate(lines[index - 1] ?? ''),
+  );
+}
