@@ -1,0 +1,42 @@
+export interface JsonObjectText {
+  json: string;
+  /** False when the text ends before the object does. */
+  isWhole: boolean;
+}
+
+/** The outermost JSON objects in a text, as a note, a mail or a chat message hands them back. */
+export function jsonObjectsIn(pasted: string): JsonObjectText[] {
+  const text = straightenQuotes(unwrapLines(pasted));
+  const objects: JsonObjectText[] = [];
+  const opening = /\{\s*"/g;
+
+  for (let match = opening.exec(text); match !== null; match = opening.exec(text)) {
+    const end = endOfObject(text, match.index);
+    objects.push({ json: text.slice(match.index, end), isWhole: end !== undefined });
+    opening.lastIndex = end ?? text.length;
+  }
+  return objects;
+}
+
+// Mail wraps long lines. JSON writes a user's own line break as \n, so a real one is never data.
+const unwrapLines = (text: string) => text.replace(/[\r\n]/g, '');
+
+// An editor that curls quotes curls all of them. In any other text, curly quotes are the user's.
+const straightenQuotes = (text: string) =>
+  text.includes('"format"') ? text : text.replace(/[“”]/g, '"');
+
+function endOfObject(text: string, start: number): number | undefined {
+  let depth = 0;
+  let inString = false;
+  for (let index = start; index < text.length; index += 1) {
+    const character = text[index];
+    if (character === '"') inString = !inString;
+    else if (character === '\\') index += 1;
+    else if (inString) continue;
+    else if (character === '{') depth += 1;
+    else if (character === '}') depth -= 1;
+
+    if (depth === 0) return index + 1;
+  }
+  return undefined;
+}
