@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+import type { Services } from './types';
+import { useProvided } from './useProvided';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = () => useProvided(ServicesContext);

@@ -1,0 +1,37 @@
+import type { Changes } from '../domain/item/changes';
+import { ITEM_FIELDS, type Item } from '../domain/item/item';
+import type { Database, SqlCommand } from '../services/types';
+
+/** The table is STRICT, so SQLite itself holds each column to this type. */
+export type ItemRow = Omit<Item, 'purchaseApprox'> & { purchaseApprox: number };
+
+const SAVE_ITEM = `
+  INSERT INTO items (${ITEM_FIELDS.join(', ')})
+  VALUES (${ITEM_FIELDS.map(() => '?').join(', ')})
+  ON CONFLICT (id) DO UPDATE SET ${ITEM_FIELDS.map((field) => `${field} = excluded.${field}`).join(', ')}`;
+
+export const rowOf = (item: Item): ItemRow => ({
+  ...item,
+  purchaseApprox: item.purchaseApprox ? 1 : 0,
+});
+
+const itemOf = (row: ItemRow): Item => ({ ...row, purchaseApprox: row.purchaseApprox === 1 });
+
+/** In order of entry. */
+export async function readItems(database: Pick<Database, 'execute'>): Promise<Item[]> {
+  const { rows } = await database.execute('SELECT * FROM items ORDER BY createdAt, rowid');
+  return (rows as ItemRow[]).map(itemOf);
+}
+
+export async function writeItems(
+  database: Database,
+  { saved, removedIds }: Changes,
+): Promise<void> {
+  const commands = [
+    ...removedIds.map((id): SqlCommand => ['DELETE FROM items WHERE id = ?', [id]]),
+    ...saved
+      .map(rowOf)
+      .map((row): SqlCommand => [SAVE_ITEM, ITEM_FIELDS.map((field) => row[field])]),
+  ];
+  if (commands.length > 0) await database.executeBatch(commands);
+}
