@@ -1,0 +1,1 @@
+export { BudgetItemsScreen as default } from '../features/plan/BudgetItemsScreen';

@@ -1,0 +1,58 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { namesOfMaker } from '../../catalog/names';
+import type { Maker } from '../../catalog/types';
+import { indexByNames, search } from '../../domain/search/matching';
+import { useCatalog } from '../../storage/InventoryProvider';
+import { useText } from '../../text/TextProvider';
+import { Divider } from '../../ui/Card';
+import { OptionList, type Option } from '../../ui/OptionList';
+import { Row } from '../../ui/Row';
+import { SearchField } from '../../ui/SearchField';
+import { layout } from '../../ui/theme';
+
+interface Props {
+  kindId: string | null;
+  /** Null stands for "Other / unknown". */
+  onPick: (makerId: string | null) => void;
+}
+
+export function MakerPicker({ kindId, onPick }: Props) {
+  const text = useText();
+  const catalog = useCatalog();
+  const [query, setQuery] = useState('');
+  const index = useMemo(() => indexByNames(catalog.makers, namesOfMaker), [catalog]);
+
+  function optionFor(maker: Maker): Option {
+    const figure = kindId === null ? undefined : catalog.figures(kindId).partsByMaker.get(maker.id);
+    return {
+      id: maker.id,
+      label: text.catalog.maker(maker),
+      detail: figure && text.form.hasOwnFigure(figure.years),
+    };
+  }
+
+  const found = search(index, query).map(optionFor);
+  const idsOfKind = kindId === null ? [] : catalog.kind(kindId).makerIds;
+  const sections = [
+    {
+      title: text.form.makersOfKind,
+      options: idsOfKind.flatMap((makerId) => found.filter(({ id }) => id === makerId)),
+    },
+    {
+      title: kindId === null ? text.fields.makerId : text.form.moreMakers,
+      options: found.filter(({ id }) => !idsOfKind.includes(id)),
+    },
+  ];
+
+  return (
+    <>
+      <View style={layout.margins}>
+        <SearchField label={text.form.searchMakers} query={query} onChange={setQuery} />
+        <Row label={text.form.otherMaker} onPress={() => onPick(null)} />
+        <Divider />
+      </View>
+      <OptionList sections={sections} noMatchesHint={text.common.tryOtherWords} onPick={onPick} />
+    </>
+  );
+}

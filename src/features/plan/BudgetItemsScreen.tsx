@@ -1,0 +1,76 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { planBudget } from '../../domain/plan/budget';
+import { atPlace } from '../../domain/search/filters';
+import type { Timed } from '../../domain/timing/timing';
+import { useCurrentYear, useItemsInUse } from '../../storage/InventoryProvider';
+import { yen } from '../../text/numbers';
+import { useText } from '../../text/TextProvider';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { layout, space } from '../../ui/theme';
+import { ItemCard, type Invitation } from '../item/ItemCard';
+import { usePlaceFilter } from '../item/PlaceFilter';
+import { Amount } from './BudgetCard';
+import { DueYear, dueYearText } from './DueYear';
+
+/** The items due in `year`, or without a year those that the budget leaves out. */
+export function BudgetItemsScreen() {
+  const { plan } = useText();
+  const { year } = useLocalSearchParams<{ year?: string }>();
+  const { place } = usePlaceFilter();
+  const currentYear = useCurrentYear();
+  const itemsInUse = useItemsInUse();
+  const budget = useMemo(
+    () => planBudget(atPlace(itemsInUse, place), currentYear),
+    [itemsInUse, place, currentYear],
+  );
+  const due = budget.years.find((candidate) => candidate.year === Number(year));
+
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: due ? plan.dueIn(due.year) : plan.leftOutTitle }} />
+      <List
+        data={due ? due.items : budget.leftOut}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: timed }) => <BudgetItemCard timed={timed} />}
+        ListHeaderComponent={due && <Amount label={plan.total} amount={due.totalYen} />}
+        ListHeaderComponentStyle={styles.total}
+        ListEmptyComponent={
+          <EmptyState
+            icon="calendar-check-outline"
+            title={plan.nothingHere}
+            hint={plan.nothingHereHint}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function BudgetItemCard({ timed: { item, planning } }: { timed: Timed }) {
+  const text = useText();
+  const budget = item.budgetYen === null ? text.plan.noBudget : yen(item.budgetYen);
+
+  function invitation(): Invitation | null {
+    if (planning === null) return { label: text.plan.enterYears, field: 'customPartsYears' };
+    if (item.budgetYen === null) return { label: text.plan.enterBudget, field: 'budgetYen' };
+    return null;
+  }
+
+  return (
+    <ItemCard item={item} spoken={[dueYearText(planning, text), budget]} invitation={invitation()}>
+      <View style={layout.spread}>
+        <DueYear planning={planning} />
+        <Text variant="bodyStrong" color={item.budgetYen === null ? 'muted' : 'text'}>
+          {budget}
+        </Text>
+      </View>
+    </ItemCard>
+  );
+}
+
+const styles = StyleSheet.create({ total: { paddingBottom: space.m } });

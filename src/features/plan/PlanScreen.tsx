@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { planBudget } from '../../domain/plan/budget';
+import { atPlace } from '../../domain/search/filters';
+import { useCurrentYear, useItemsInUse } from '../../storage/InventoryProvider';
+import { useText } from '../../text/TextProvider';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { Page } from '../../ui/Screen';
+import { layout } from '../../ui/theme';
+import { openAdd } from '../item/navigation';
+import { PlaceFilter, usePlaceFilter } from '../item/PlaceFilter';
+import { BudgetCard } from './BudgetCard';
+import { TimelineFoot, TimelineHead } from './TimelineFrame';
+import { TimelineRow } from './TimelineRow';
+
+export function PlanScreen() {
+  const text = useText();
+  const currentYear = useCurrentYear();
+  const itemsInUse = useItemsInUse();
+  const { place } = usePlaceFilter();
+  const items = useMemo(() => atPlace(itemsInUse, place), [itemsInUse, place]);
+  const budget = useMemo(() => planBudget(items, currentYear), [items, currentYear]);
+
+  if (items.length === 0) {
+    return (
+      <Page>
+        <EmptyState icon="chart-gantt" title={text.plan.emptyTitle} hint={text.plan.emptyHint}>
+          <Button label={text.common.add} icon="plus" onPress={() => openAdd()} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <List
+      data={items}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: timed }) => <TimelineRow timed={timed} />}
+      ListHeaderComponent={
+        <View style={layout.stack}>
+          <PlaceFilter />
+          <BudgetCard budget={budget} />
+          <TimelineHead />
+        </View>
+      }
+      ListFooterComponent={TimelineFoot}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { useCatalog } from '../../storage/InventoryProvider';
+import { useText } from '../../text/TextProvider';
+import { Card, RowsCard } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Page } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import { ReminderCard } from '../reminder/ReminderCard';
+
+export function SettingsScreen() {
+  const { settings, transfer, history } = useText();
+  const { sources, version } = useCatalog();
+  const privacyOnThisPhone =
+    Platform.OS === 'android' ? settings.privacyAndroid : settings.privacyIos;
+
+  return (
+    <Page>
+      <RowsCard>
+        <Row
+          icon="cellphone-arrow-down"
+          label={transfer.title}
+          detail={transfer.summary}
+          onPress={() => router.navigate('/transfer')}
+        />
+        <Row icon="history" label={history.title} onPress={() => router.navigate('/history')} />
+        <Row
+          icon="book-open-outline"
+          label={settings.sources}
+          detail={settings.sourcesSummary(sources.length, version)}
+          onPress={() => router.navigate('/sources')}
+        />
+      </RowsCard>
+      <ReminderCard />
+      <Explanation title={settings.partsTitle} paragraphs={[settings.partsBody]} />
+      <Explanation
+        title={settings.disclaimerTitle}
+        paragraphs={[settings.disclaimer, settings.disclaimerMore]}
+      />
+      <Explanation
+        title={settings.privacyTitle}
+        paragraphs={[...settings.privacy, privacyOnThisPhone]}
+      />
+    </Page>
+  );
+}
+
+function Explanation({ title, paragraphs }: { title: string; paragraphs: string[] }) {
+  return (
+    <Card>
+      <Heading>{title}</Heading>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph}>{paragraph}</Text>
+      ))}
+    </Card>
+  );
+}
