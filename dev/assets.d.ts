@@ -1,0 +1,10 @@
+// Metro gives a browser the address of each of these files.
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.ttf' {
+  const url: string;
+  export default url;
+}
