@@ -89,7 +89,7 @@ function isPartOfAnotherWord(before: string, name: string, after: string): boole
   if (/^[A-Z]/.test(name)) return /[A-Z\d]-?$/.test(before) || /^-?[A-Z\d]/.test(after);
   // デル in モデル, アンカー in アンカーボルト. A company's own name may run on: ハイアールジャパン.
   const runsOn = /[ァ-ヺー]$/.test(name) && /^[ァ-ヺー]/.test(after) && !COMPANY.test(after);
-  if (runsOn || (/^[ァ-ヺ]/.test(name) && /[ァ-ヺ]$/.test(before))) return true;
+  if (runsOn || (/^[ァ-ヺ]/.test(name) && /[ァ-ヺー]$/.test(before))) return true;
   // The city of 日立, ブラウン管 (a picture tube), コロナ放電, 日産 25kg (daily output), a colour.
   return /^(?:[市町管]|放電|製氷|能カ| ?\d+ ?KG)/.test(after) || /(?:色|カラー)[ :]*$/.test(before);
 }

@@ -5,7 +5,9 @@ import { anyOf } from './patterns';
 const MAX_ROW_LENGTH = 300;
 
 const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕]/g;
-const SPACE_WITHIN_JAPANESE = /(?<=[ぁ-ヿ一-鿿]) (?=[ぁ-ヿ一-鿿])/g;
+// Keywords are often spaced out (形 名). Only between two katakana words does a space matter.
+const SPACE_WITHIN_JAPANESE =
+  /(?<=[ぁ-ヿ一-鿿]) (?=[ぁ-ゖ一-鿿])|(?<![ァ-ー]{2})(?<=[ぁ-ヿ一-鿿]) (?=[ァ-ー])/g;
 const ONE_READ_FOR_A_HYPHEN = /(?<=[A-Z\d])一(?=[A-Z\d])/g;
 
 const PLATE_WORDING = anyOf(
@@ -13,7 +15,7 @@ const PLATE_WORDING = anyOf(
   /定格|消費電力|ガス消費量|ガス種/,
   /製造番号|製造No|製番|製造年|年製|年式|標準使用期間/,
   /serial|\bS\/N\b|made in|assembled in/,
-  /[型形] ?[番式名]|品番|\bmodel\b/,
+  /[型形][番式名]|品番|\bmodel\b/,
 );
 
 const OTHER_PAPERWORK = anyOf(
@@ -45,7 +47,12 @@ function tidyLine(line: string): string {
 
 /** A value with no keyword beside it is believed only on something that reads like a plate. */
 export function looksLikePlate(lines: readonly string[]): boolean {
-  return lines.some((line) => PLATE_WORDING.test(line));
+  return lines.some((line) => PLATE_WORDING.test(line) && !isSentence(line));
+}
+
+/** A warning or a request may use a plate's keywords, but gives them no values. */
+export function isSentence(line: string): boolean {
+  return /[をは]|ください/.test(line);
 }
 
 /** Food labels, receipts and parcels carry companies, codes and dates too. */
