@@ -84,6 +84,8 @@ export const en = {
   bar: {
     title: { use: 'Typical replacement', parts: 'Repair parts' },
     shortTitle: { use: 'Replace', parts: 'Parts' },
+    // In points. They fit this language's longest wording, so that every card's bars line up.
+    columnWidths: { title: 54, yearsLeft: 124 },
     left: (count: number) => `${years(count)} left`,
     over: (count: number) => `${years(count)} over`,
     thisYear: 'This year',

@@ -67,7 +67,7 @@ export const ja: Dictionary = {
     own: 'お手元の取扱説明書',
     edition: (year, month) => (month ? `${year}年${month}月` : `${year}年`),
     undated: '日付不明',
-    reported: '第三者の記事で確認した値',
+    reported: '第三者の記事より',
     openReport: '確認した記事を開く',
   },
 
@@ -76,6 +76,7 @@ export const ja: Dictionary = {
   bar: {
     title: { use: '買い替えの目安', parts: '修理部品の保有' },
     shortTitle: { use: '買い替え目安', parts: '部品の保有' },
+    columnWidths: { title: 84, yearsLeft: 92 },
     left: (count) => `あと${count}年`,
     over: (count) => `${count}年超過`,
     thisYear: '今年',

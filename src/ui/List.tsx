@@ -4,7 +4,7 @@ import { layout } from './theme';
 // A search or a save reorders the rows. Following one of them would scroll the top out of view.
 const STAY_PUT = { disabled: true };
 
-/** A virtualised page. */
+/** A virtualised page. Never give it deferred data: FlashList crashes if a render is interrupted. */
 export function List<Entry>(props: FlashListProps<Entry>) {
   return (
     <FlashList

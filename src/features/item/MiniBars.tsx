@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ItemDetails } from '../../domain/item/item';
 import type { Bar } from '../../domain/timing/bar';
 import { BAR_NAMES, type Timed } from '../../domain/timing/timing';
@@ -24,6 +24,7 @@ function MiniBar({ title, bar }: { title: string; bar: Bar | null }) {
   const text = useText();
   const wording = useWording();
   const largeText = useLargeText();
+  const { fontScale } = useWindowDimensions();
   const meter = bar && <BarMeter bar={bar} height={6} />;
   const verdict = bar ? (
     <StatusText status={bar.status} label={wording.remaining(bar)} />
@@ -44,15 +45,16 @@ function MiniBar({ title, bar }: { title: string; bar: Bar | null }) {
   }
   return (
     <View style={styles.line}>
-      <Hint style={styles.title}>{title}</Hint>
+      <Hint style={{ minWidth: text.bar.columnWidths.title * fontScale }}>{title}</Hint>
       <View style={layout.fill}>{meter}</View>
-      <View style={styles.verdict}>{verdict}</View>
+      <View style={[styles.verdict, { minWidth: text.bar.columnWidths.yearsLeft * fontScale }]}>
+        {verdict}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  title: { minWidth: 84 },
-  verdict: { minWidth: 100, alignItems: 'flex-end' },
+  verdict: { alignItems: 'flex-end' },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { atPlace, inScope, SCOPES, type Scope } from '../../domain/search/filters';
 import { indexItems } from '../../domain/search/indexItems';
@@ -24,7 +24,7 @@ export function ItemList() {
   const [scope, setScope] = useState<Scope>('all');
   const { place, choose: choosePlace } = usePlaceFilter();
 
-  const found = useSearchResults(useDeferredValue(query));
+  const found = useSearchResults(query);
   const rows = useMemo(
     () => listRows(inScope(atPlace(found, place), scope, catalog)),
     [found, place, scope, catalog],

@@ -8,6 +8,9 @@ import { PlaceFilterProvider } from '../item/PlaceFilter';
 import { ReminderScheduler } from '../reminder/ReminderScheduler';
 import { Startup } from './Startup';
 
+// Above the tab bar and the footer, so that a toast never covers Add or Save.
+const TOAST_OFFSET = 132;
+
 export function RootLayout() {
   const text = useText();
   const colors = useColors();
@@ -32,7 +35,7 @@ export function RootLayout() {
         </PlaceFilterProvider>
         <ReminderScheduler />
       </Startup>
-      <Toaster position="bottom-center" />
+      <Toaster position="bottom-center" offset={TOAST_OFFSET} invert />
     </ThemeProvider>
   );
 }

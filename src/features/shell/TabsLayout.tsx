@@ -1,7 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../text/TextProvider';
 import { Icon, type IconName } from '../../ui/Icon';
 import { textStyles, useColors } from '../../ui/theme';
+
+// Taller than the default, to fit labels that can be read without glasses.
+const TAB_BAR_HEIGHT = 58;
 
 function tabOptions(label: string, icon: IconName, title = label) {
   return {
@@ -18,6 +22,7 @@ function tabOptions(label: string, icon: IconName, title = label) {
 export function TabsLayout() {
   const text = useText();
   const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
@@ -27,7 +32,12 @@ export function TabsLayout() {
         // The header's height is fixed, and the title is already large.
         headerTitleAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { backgroundColor: colors.surface, borderTopWidth: 0 },
+        tabBarLabelStyle: textStyles.caption,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + bottom,
+          backgroundColor: colors.surface,
+          borderTopWidth: 0,
+        },
       }}
     >
       <Tabs.Screen
