@@ -35,6 +35,10 @@ module.exports = defineConfig([
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        { allowForKnownSafeCalls: [{ from: 'package', package: 'node:test', name: 'test' }] },
+      ],
       // A press handler may be async; each one reports its own failure.
       '@typescript-eslint/no-misused-promises': [
         'error',

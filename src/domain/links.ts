@@ -1,4 +1,5 @@
 import type { Catalog } from '../catalog/createCatalog';
+import { plainLabelJa } from '../catalog/names';
 import type { Disposal } from '../catalog/types';
 import type { Item } from './item/item';
 
@@ -17,7 +18,11 @@ export function manualSearchUrl(item: Item, catalog: Catalog): string {
 
 export function partsPeriodSearchUrl(item: Item, catalog: Catalog): string {
   const kind = catalog.kind(item.kindId);
-  return webSearchUrl([japaneseMakerName(item, catalog), kind.labelJa, '補修用性能部品 保有期間']);
+  return webSearchUrl([
+    japaneseMakerName(item, catalog),
+    plainLabelJa(kind),
+    '補修用性能部品 保有期間',
+  ]);
 }
 
 function japaneseMakerName(item: Item, catalog: Catalog): string | null {

@@ -7,7 +7,11 @@ export interface Settings {
   reminderOn: boolean;
 }
 
-const INITIAL_SETTINGS: Settings = { catalogVersion: null, lastBackupAt: null, reminderOn: false };
+export const INITIAL_SETTINGS: Settings = {
+  catalogVersion: null,
+  lastBackupAt: null,
+  reminderOn: false,
+};
 
 export async function readSettings(database: Database): Promise<Settings> {
   const { rows } = await database.execute(

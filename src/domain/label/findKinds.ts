@@ -1,3 +1,4 @@
+import { plainLabelJa } from '../../catalog/names';
 import type { Kind } from '../../catalog/types';
 import { tidyLines } from './plateText';
 
@@ -24,7 +25,7 @@ export function findKinds(lines: readonly string[], kinds: readonly Kind[]): Kin
 
 // Latin and very short words (PC, IH, 机) turn up inside model numbers and other words.
 function plateWordsFor(kind: Kind): string[] {
-  const labelWords = kind.labelJa.replace(/（.*）/, '').split('・');
+  const labelWords = plainLabelJa(kind).split('・');
   return [...labelWords, ...kind.searchWords].filter(
     (word) => word.length >= 3 && /[^ -~]/.test(word),
   );

@@ -1,0 +1,187 @@
+import { screen } from '@testing-library/react-native';
+import { bundledCatalog } from '../../src/catalog/bundledCatalog';
+import type { CatalogData } from '../../src/catalog/types';
+import { anItem, THIS_YEAR } from '../builders';
+import {
+  beginAdding,
+  beginEditing,
+  card,
+  chooseMaker,
+  goBack,
+  openApp,
+  openItem,
+  restart,
+  returnToForeground,
+  tap,
+  type,
+} from './app';
+
+const useFiguresOnly: CatalogData = {
+  ...bundledCatalog,
+  kinds: bundledCatalog.kinds.map((kind) => ({
+    ...kind,
+    defaultPartsYears: null,
+    partsSourceId: null,
+  })),
+};
+
+const withAFictionalIceMaker: CatalogData = {
+  ...bundledCatalog,
+  makers: [{ id: 'fictional', nameJa: '架空製氷', nameEn: 'Fictional Ice Works', aliases: [] }],
+  makerPartsPeriods: [
+    {
+      makerId: 'fictional',
+      kindId: 'ice-machine',
+      partsYears: 9,
+      sourceId: 'fictional',
+      note: null,
+    },
+  ],
+  sources: [
+    ...bundledCatalog.sources,
+    {
+      id: 'fictional',
+      type: 'maker',
+      measure: 'parts-period',
+      publisherJa: '架空製氷',
+      publisherEn: 'Fictional Ice Works',
+      title: 'Made up for a test',
+      edition: null,
+      url: 'https://example.com/',
+      reportedAt: null,
+    },
+  ],
+};
+
+describe('a Panasonic refrigerator bought 12 years ago', () => {
+  beforeEach(async () => {
+    await openApp();
+    await beginAdding('Refrigerator', THIS_YEAR - 12);
+    await chooseMaker('Panasonic');
+    await tap('Save');
+  });
+
+  test('has 1 year left, from the Cabinet Office', () => {
+    expect(screen.getByText('1 year left')).toBeVisible();
+    expect(
+      screen.getByRole('link', {
+        name: /^Government consumer survey, average use, Cabinet Office, March 2023/,
+      }),
+    ).toBeVisible();
+  });
+
+  test('is 3 years over, from Panasonic', () => {
+    expect(screen.getByText('3 years over')).toBeVisible();
+    expect(
+      screen.getByRole('link', { name: 'Maker parts period, Panasonic, January 2027' }),
+    ).toBeVisible();
+  });
+
+  test('has a card on which each bar carries its own status (check 2)', async () => {
+    await goBack();
+    expect(card('Refrigerator')).toHaveAccessibleName(
+      'Refrigerator, Panasonic, 2015, Typical replacement, Consider soon, 1 year left, Repair parts, Past, 3 years over',
+    );
+  });
+
+  test('is listed under the worse of its two statuses (check 2)', async () => {
+    await goBack();
+    expect(screen.getByRole('heading', { name: 'Past, 1 item' })).toBeVisible();
+  });
+});
+
+test('with a use figure only, a 12-year-old refrigerator is Consider soon (check 2)', async () => {
+  await openApp([], { bundledCatalog: useFiguresOnly });
+  await beginAdding('Refrigerator', THIS_YEAR - 12);
+  await tap('Save');
+  await goBack();
+
+  expect(screen.getByRole('heading', { name: 'Consider soon, 1 item' })).toBeVisible();
+  expect(card('Refrigerator')).toHaveTextContent(/1 year left/);
+});
+
+test('a commercial kind shows only its maker’s parts bar (check 3)', async () => {
+  await openApp([], { bundledCatalog: withAFictionalIceMaker });
+  await beginAdding('Commercial ice machine', THIS_YEAR - 4);
+  await chooseMaker('Fictional Ice Works');
+  await tap('Save');
+  await goBack();
+
+  expect(card('Commercial ice machine')).toHaveAccessibleName(
+    /Typical replacement, No published figure, Repair parts, OK, 5 years left$/,
+  );
+});
+
+test('a commercial air conditioner gets Mitsubishi Electric’s real parts period', async () => {
+  await openApp();
+  await beginAdding('Commercial air conditioner', 2020);
+  await chooseMaker('Mitsubishi Electric');
+  await tap('Save');
+
+  expect(screen.getByText('7 of 9 years')).toBeVisible();
+  expect(screen.getByText('No published figure – enter the years from your manual')).toBeVisible();
+});
+
+test('a kind with no source gets no bars (check 4)', async () => {
+  await openApp();
+  await beginAdding('Sofa', 2020);
+  await tap('Save');
+
+  expect(
+    screen.getAllByText('No published figure – enter the years from your manual'),
+  ).toHaveLength(2);
+});
+
+test('custom parts years give a bar labelled "Your manual" (check 4)', async () => {
+  await openApp([anItem({ kindId: 'sofa', purchaseYear: 2024 })]);
+  await tap('Enter parts years, Sofa');
+  await type('Custom parts years', '7');
+  await tap('Save');
+
+  expect(screen.getByText('3 of 7 years')).toBeVisible();
+  expect(screen.getByText('Your manual')).toBeVisible();
+});
+
+test('choosing a maker moves the end year to base plus its period (check 5)', async () => {
+  await openApp([anItem({ kindId: 'pressure-cooker', purchaseYear: 2024 })]);
+  await beginEditing('Electric pressure cooker');
+  await chooseMaker('Toshiba');
+  await tap('Save');
+
+  expect(screen.getByText('around 2030')).toBeVisible();
+});
+
+test('a parts end counted from manufacture is given as the earliest', async () => {
+  await openApp([anItem({ mfgYear: 2019 })]);
+  await openItem('Refrigerator');
+
+  expect(screen.getByText('around 2028 at the earliest')).toBeVisible();
+});
+
+test('a parts end counted from purchase says so, and offers to add the manufacture year', async () => {
+  await openApp([anItem({ mfgYear: null })]);
+  await openItem('Refrigerator');
+
+  expect(screen.getByText(/^Counted from the purchase year/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add the year of manufacture' })).toBeVisible();
+});
+
+test('a past parts period is explained as a possibility', async () => {
+  await openApp([anItem({ purchaseYear: 2010 })]);
+  await openItem('Refrigerator');
+
+  expect(
+    screen.getByText(/may no longer be repairable, even if it still works; ask the maker/),
+  ).toBeVisible();
+});
+
+test.each([
+  ['reopening the app (check 12)', restart],
+  ['returning to the foreground', returnToForeground],
+])('a year later, %s leaves one year fewer', async (_, reopen) => {
+  const phone = await openApp([anItem({ purchaseYear: THIS_YEAR - 10 })]);
+  phone.outside.now = new Date(THIS_YEAR + 1, 0, 1);
+  await reopen(phone);
+
+  expect(card('Refrigerator')).toHaveTextContent(/2 years left/);
+});

@@ -1,0 +1,200 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { anItem } from '../builders';
+import {
+  beginAdding,
+  beginEditing,
+  chooseMaker,
+  chooseYear,
+  failNextWrite,
+  goBack,
+  openApp,
+  restart,
+  settle,
+  shownTitles,
+  spoken,
+  tap,
+  type,
+} from './app';
+
+test('adding takes four steps: Add, a kind, a year, Save', async () => {
+  const phone = await openApp();
+  await tap('Add');
+  await tap('Refrigerator');
+  await chooseYear('Purchase year', 2020);
+  await tap('Save');
+
+  await restart(phone);
+  expect(shownTitles()).toEqual(['Refrigerator']);
+});
+
+test.each(['れいぞうこ', 'fridge', 'ﾚｲｿﾞｳｺ'])(
+  'the kind picker finds the refrigerator from %s',
+  async (query) => {
+    await openApp();
+    await tap('Add');
+    await type('Search kinds', query);
+
+    expect(spoken('button', /^(Refrigerator|Freezer)$/)).toEqual(['Refrigerator']);
+  },
+);
+
+test('the maker picker lists the kind’s makers first, and marks those with a figure', async () => {
+  await openApp();
+  await beginAdding('Mobile phone');
+  await tap(/^Maker,/);
+
+  expect(spoken('button', /^(Apple|Google|Panasonic)/).slice(0, 2)).toEqual([
+    'Apple, Keeps parts for 5 years',
+    'Google',
+  ]);
+});
+
+test('"Other / unknown" takes a maker’s name as text', async () => {
+  const phone = await openApp();
+  await beginAdding('Sofa', 2020);
+  await tap(/^Maker,/);
+  await tap('Other / unknown');
+  await type('Maker’s name', 'Local workshop');
+  await tap('Save');
+
+  expect(await phone.storedItems()).toMatchObject([{ makerId: null, makerFree: 'Local workshop' }]);
+});
+
+test('changing the kind keeps the maker', async () => {
+  await openApp([anItem({ makerId: 'panasonic' })]);
+  await beginEditing('Refrigerator');
+  await tap('Kind, Refrigerator');
+  await tap('Freezer');
+
+  expect(spoken('button', /^(Kind|Maker),/)).toEqual(['Kind, Freezer', 'Maker, Panasonic']);
+});
+
+test('the bars follow the form before it is saved', async () => {
+  await openApp();
+  await beginAdding('Electric pressure cooker', 2024);
+  await chooseMaker('Toshiba');
+
+  expect(screen.getByText('3 years left')).toBeVisible();
+});
+
+test('the form offers years already typed for the same kind and maker', async () => {
+  await openApp([anItem({ kindId: 'ice-machine', makerId: 'hoshizaki', customPartsYears: 7.5 })]);
+  await beginAdding('Commercial ice machine', 2024);
+  await chooseMaker('Hoshizaki');
+  await tap('Use 7.5 years, as before');
+
+  expect(screen.getByLabelText('Custom parts years')).toHaveDisplayValue('7.5');
+});
+
+test('the form offers places already used', async () => {
+  await openApp([anItem({ place: 'Station shop' })]);
+  await beginAdding('TV', 2024);
+  await tap('Station shop');
+
+  expect(screen.getByLabelText('Place')).toHaveDisplayValue('Station shop');
+});
+
+test('saving needs a year', async () => {
+  const phone = await openApp();
+  await beginAdding('TV');
+  await tap('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Choose a purchase year or a year of manufacture.',
+  );
+  expect(await phone.storedItems()).toEqual([]);
+});
+
+test.each([
+  ['Name', 'x'.repeat(41), /40 characters or fewer/],
+  ['Custom parts years', '7.3', /1 to 50 years, in steps of 0.5/],
+  ['Replacement budget (yen)', '23万5', /whole yen/],
+])('a bad value in "%s" gets its own message', async (label, typed, message) => {
+  await openApp();
+  await beginAdding('TV', 2020);
+  await type(label, typed);
+  await tap('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+});
+
+test('a manufacture year after the purchase year warns, and still saves', async () => {
+  const phone = await openApp();
+  await beginAdding('TV', 2019);
+  await chooseYear('Year of manufacture', 2020);
+  expect(screen.getByRole('alert')).toHaveTextContent(/later than the purchase year/);
+
+  await tap('Save');
+  expect(await phone.storedItems()).toHaveLength(1);
+});
+
+test('a double tap saves once', async () => {
+  const phone = await openApp();
+  await beginAdding('TV', 2020);
+  const save = screen.getByRole('button', { name: 'Save' });
+  fireEvent.press(save);
+  fireEvent.press(save);
+  await settle();
+
+  expect(await phone.storedItems()).toHaveLength(1);
+});
+
+test('a failed write says so and keeps what was typed', async () => {
+  const phone = await openApp();
+  await beginAdding('TV', 2020);
+  await type('Name', 'Bedroom');
+  failNextWrite(phone);
+  await tap('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't save/);
+
+  await tap('Save');
+  expect(await phone.storedItems()).toMatchObject([{ name: 'Bedroom' }]);
+});
+
+test('one step back from a saved edit is the list, showing the change', async () => {
+  await openApp([anItem()]);
+  await beginEditing('Refrigerator');
+  await type('Name', 'Kitchen');
+  await tap('Save');
+  await goBack();
+
+  expect(shownTitles()).toEqual(['Kitchen']);
+});
+
+describe('leaving the form', () => {
+  test('with unsaved changes asks first', async () => {
+    const phone = await openApp([anItem()]);
+    phone.outside.confirms = false;
+    await beginEditing('Refrigerator');
+    await type('Name', 'Kitchen');
+    await goBack();
+
+    expect(phone.outside.questions).toMatchObject([{ title: 'Discard your changes?' }]);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kitchen');
+  });
+
+  test('and agreeing to discard leaves the item as it was', async () => {
+    await openApp([anItem()]);
+    await beginEditing('Refrigerator');
+    await type('Name', 'Kitchen');
+    await goBack();
+
+    expect(screen.getByRole('heading', { name: 'Refrigerator' })).toBeVisible();
+  });
+
+  test('without changes asks nothing', async () => {
+    const phone = await openApp([anItem()]);
+    await beginEditing('Refrigerator');
+    await goBack();
+
+    expect(phone.outside.questions).toEqual([]);
+  });
+
+  test('by saving asks nothing', async () => {
+    const phone = await openApp();
+    await beginAdding('TV', 2020);
+    await tap('Save');
+
+    expect(phone.outside.questions).toEqual([]);
+  });
+});

@@ -1,0 +1,34 @@
+import { anItem } from '../builders';
+import { beginEditing, openApp, openTab, restart, shownTitles, tap, type } from './app';
+
+const thousandItems = () =>
+  Array.from({ length: 1000 }, (_, index) => anItem({ name: `Item ${index}` }));
+
+test.each(['List', 'Plan'])('with 1,000 items, %s mounts at most 30 rows', async (tab) => {
+  await openApp(thousandItems());
+  await openTab(tab);
+
+  expect(shownTitles()).toContain('Item 0');
+  expect(shownTitles().length).toBeLessThanOrEqual(30);
+});
+
+test('saving one item writes one row and reads none back', async () => {
+  const { database } = await openApp(thousandItems());
+  await beginEditing('Item 0');
+  await type('Name', 'Kitchen');
+  const read = jest.spyOn(database, 'execute');
+  const write = jest.spyOn(database, 'executeBatch');
+  await tap('Save');
+
+  expect(write.mock.calls.map(([commands]) => commands.length)).toEqual([1]);
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('a second start does not load the reference tables again', async () => {
+  const phone = await openApp([anItem()]);
+  const write = jest.spyOn(phone.database, 'executeBatch');
+  await restart(phone);
+
+  expect(shownTitles()).toEqual(['Refrigerator']);
+  expect(write).not.toHaveBeenCalled();
+});
