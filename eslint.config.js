@@ -63,6 +63,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/domain/**', 'src/catalog/**'],
+    ignores: ['**/*.test.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo)' }] }] },
   },
   {

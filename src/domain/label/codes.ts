@@ -14,7 +14,7 @@ const NOT_A_MODEL = anyOf(
 );
 
 const MISREADINGS = [
-  /[A-Z][a-z]|[A-Z].*\d[a-z]|[A-Z]-[a-z]/, // a small letter amid capitals: LC-32Ss, BS-1e1H
+  /[A-Z][a-z]|[A-Z].*\d[a-z](?![a-z])|[A-Z]-[a-z]/, // a small letter amid capitals: LC-32Ss, BS-1e1H
   /\dO|\dI\d|O\d\d?(?!\d)/, // O or I for a digit: SK-LGO8
   /^[A-Z]+0[A-Z]*-/, // zero for a letter: A0W-S60B
   /[$§€£¢]/, // a sign for a letter or a digit
@@ -35,7 +35,7 @@ export function leadingCode(text: string): string | null {
 }
 
 export function looksLikeSerial(code: string): boolean {
-  return /^\d+$|\d{6}|^\w{0,3}-?\d{5}$/.test(code);
+  return /^\d+$|\d{6}|^\w{0,2}-?\d{5}$/.test(code);
 }
 
 /** Enough to believe with no keyword at all. */
@@ -45,11 +45,12 @@ export function hasModelShape(code: string): boolean {
 }
 
 /** A model number with one wrong character is worse than none. */
-export function looksMisread(code: string): boolean {
-  return MISREADINGS.some((sign) => sign.test(code));
+export function looksMisread(code: string, lines: readonly string[]): boolean {
+  const endsInStrayBracket = lines.some((line) => line.includes(`${code})`) && !line.includes('('));
+  return endsInStrayBracket || MISREADINGS.some((sign) => sign.test(code));
 }
 
 /** Recognition often sets a hyphen apart, as in "RC- 10ZPK". */
 export function closeUpHyphens(line: string): string {
-  return line.replace(/(?<=[A-Z\d]) ?- ?(?=[A-Z\d])/g, '-');
+  return line.replace(/(?<=[A-Z\d]) ?- ?(?=\w)/g, '-');
 }

@@ -6,7 +6,7 @@ test.each([
   ['a logo names the maker', ['ＳＨＡＲＰ'], 'sharp'],
   ['a company’s name does', ['発売元：株式会社 山善'], 'yamazen'],
   ['an older name does', ['松下電器産業株式会社'], 'panasonic'],
-  ['a mention does, on a plate', ['東芝冷凍冷蔵庫', '100V'], 'toshiba'],
+  ['a mention does, on a plate', ['東芝冷凍冷蔵庫', 'AC100V'], 'toshiba'],
   ['a mention elsewhere does not', ['東芝冷凍冷蔵庫フェア'], null],
   ['the longer of two nested names wins', ['株式会社富士通ゼネラル'], 'fujitsu-general'],
   ['the company outranks a shared logo', ['MITSUBISHI', '三菱重工業株式会社'], 'mitsubishi-heavy'],
@@ -25,9 +25,13 @@ test.each([
   ],
   ['a name inside an English word is none', ['Example International Inc.'], null],
   ['a name inside a model number is none', ['型番 HP-200-LG'], null],
-  ['a city is no maker', ['100V', '茨城県日立市'], null],
-  ['a colour is no maker', ['100V', '色：ブラウン'], null],
-  ['the owner of a trademark is no maker', ['100V', 'Android is a trademark of Google LLC'], null],
+  ['a city is no maker', ['AC100V', '茨城県日立市'], null],
+  ['a colour is no maker', ['AC100V', '色：ブラウン'], null],
+  [
+    'the owner of a trademark is no maker',
+    ['AC100V', 'Android is a trademark of Google LLC'],
+    null,
+  ],
 ])('%s', (_, lines, makerId) => {
   expect(findMaker(tidyLines(lines), catalog.makers)).toBe(makerId);
 });

@@ -18,11 +18,12 @@ const ABOUT_ANOTHER_COMPANY = anyOf(
   /trademark|licen[sc]e|compatible|works with|made for|windows/,
 );
 
-// Kanji that recognition confuses with katakana, as in ダイニチエ業.
+// Letters that recognition confuses, as in ダイニチエ業.
 const LOOK_ALIKES: Record<string, string> = {
   工: 'エ',
   力: 'カ',
-  二: 'ニ',
+  二: 'エ',
+  ニ: 'エ',
   口: 'ロ',
   夕: 'タ',
   卜: 'ト',
@@ -51,7 +52,7 @@ function comparable(text: string): string {
   return text
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/[工力二口夕卜一]/g, (kanji) => LOOK_ALIKES[kanji] ?? kanji);
+    .replace(/./g, (letter) => LOOK_ALIKES[letter] ?? letter);
 }
 
 // Names nest (三菱 and 三菱重工), so the longer one has to claim its text first.

@@ -38,7 +38,7 @@ test.each([
   expect(modelOn(['型番', code])).toBeNull();
 });
 
-test.each(['LC-32Ss', 'SK-LGO8', 'A0W-S60B', 'AB-1$3'])(
+test.each(['LC-32Ss', 'SK-LGO8', 'A0W-S60B', 'AB-1$3', 'XRJ-55A80)'])(
   '%s looks misread, so the field stays empty',
   (code) => {
     expect(modelOn([`型番 ${code}`])).toBeNull();
@@ -51,22 +51,22 @@ test.each([
   ['the sales code outranks the type approval’s', ['型式名 GT-1650', '型番 133-H921'], '133-H921'],
   [
     'the value may follow a column of keywords',
-    ['品番', '電源', '製造番号', '115-1076', '100V', 'ZZ-1234'],
+    ['品番', '電源', '製造番号', '115-1076', 'AC100V', 'ZZ-1234'],
     '115-1076',
   ],
   ['a serial number does not fill in for a lost value', ['品番', '製造番号', 'JT-407633'], null],
-  ['a code followed by 型 is the model', ['115-1076 型', '100V'], '115-1076'],
-  ['a screen size followed by 型 is not', ['21.5型', '100V'], null],
+  ['a code followed by 型 is the model', ['115-1076 型', 'AC100V'], '115-1076'],
+  ['a screen size followed by 型 is not', ['21.5型', 'AC100V'], null],
   [
     'a code after the product’s name is the model',
-    ['XY-900', '充電式掃除機 SV07MH', '100V'],
+    ['XY-900', '充電式掃除機 SV07MH', 'AC100V'],
     'SV07MH',
   ],
-  ['the only code on a plate is the model', ['GQ-1037W', '100V'], 'GQ-1037W'],
-  ['of two bare codes, the hyphenated one is', ['GQ-1037W', '088J', '100V'], 'GQ-1037W'],
-  ['two equally likely codes give none', ['GQ-1037W', 'XY-900', '100V'], null],
+  ['the only code on a plate is the model', ['GQ-1037W', 'AC100V'], 'GQ-1037W'],
+  ['of two bare codes, the hyphenated one is', ['GQ-1037W', '088J', 'AC100V'], 'GQ-1037W'],
+  ['two equally likely codes give none', ['GQ-1037W', 'XY-900', 'AC100V'], null],
   ['a bare code on something that is no plate gives none', ['GQ-1037W'], null],
-  ['a code that another keyword claims is none', ['S/N AB-123', '100V'], null],
+  ['a code that another keyword claims is none', ['S/N AB-123', 'AC100V'], null],
   ['a battery’s code is passed over', ['専用バッテリー 型番 DY-2216T', '型番 AB-123'], 'AB-123'],
   [
     'an accessory’s heading claims the code below it',

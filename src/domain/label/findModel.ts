@@ -29,7 +29,7 @@ export function findModel(plate: readonly string[]): string | null {
     besideKeyword(lines, TYPE_KEYWORD) ??
     belowKeyword(lines) ??
     (looksLikePlate(plate) ? withoutKeyword(lines) : null);
-  return model !== null && looksMisread(model) ? null : model;
+  return model !== null && looksMisread(model, lines) ? null : model;
 }
 
 function besideKeyword(lines: readonly string[], keyword: RegExp): string | null {

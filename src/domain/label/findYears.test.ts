@@ -39,18 +39,23 @@ test.each([
   '消費電力 1980W',
   '2018年製以降',
 ])('%s is no year of manufacture', (line) => {
-  expect(yearsOn(['100V', line])).toEqual([]);
+  expect(yearsOn(['AC100V', line])).toEqual([]);
 });
 
 test.each([
   ['two digits from 80 are last century’s', ['94年製'], [1994]],
   ['a gas appliance’s number opens with its year', ['15.03-012345'], [2015]],
-  ['a date alone on a plate counts', ['100V', '2019-04'], [2019]],
+  ['a date alone on a plate counts', ['AC100V', '2019-04'], [2019]],
+  ['so does one whose keyword was garbled', ['AC100V', 'Eo 2019年'], [2019]],
   ['a date alone elsewhere does not', ['2019-04'], []],
-  ['a date below another heading does not', ['100V', '設置年月', '2021年5月'], []],
+  ['a date below another heading does not', ['AC100V', '設置年月', '2021年5月'], []],
   ['a stated year silences a date alone', ['2019年製', '2021年5月'], [2019]],
-  ['a bare year counts when a keyword lacks its value', ['製造年', '電源', '2019', '100V'], [2019]],
-  ['a bare year does not otherwise', ['2019', '100V'], []],
+  [
+    'a bare year counts when a keyword lacks its value',
+    ['製造年', '電源', '2019', 'AC100V'],
+    [2019],
+  ],
+  ['a bare year does not otherwise', ['2019', 'AC100V'], []],
   ['a header row gives the cell below it', ['型式 製造番号 製造年', 'AB-123 0000025 2017'], [2017]],
   [
     'the design life beside the keyword is no year',

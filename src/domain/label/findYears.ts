@@ -26,6 +26,8 @@ const DATE_ALONE = anyOf(
   /^(?:\d{4}|[HR]\d\d?)[./-](?:0?[1-9]|1[0-2])(?:[./-]\d\d?)?$/,
 );
 
+// Recognition turns a blurred Japanese keyword into a few Latin letters.
+const GARBLED_KEYWORD = /^[a-z :]{1,10}(?=\d{4}年)/i;
 const BARE_YEAR = /^(?:\d{4}|[SHR']\d\d?|\d\d\.[01]\d|\d\d?[./]\d{4}|[A-Z][a-z]{2}\.? \d{4})$/;
 
 export function findYears(lines: readonly string[], currentYear: number): number[] {
@@ -66,9 +68,9 @@ const openingASerial = (line: string) => line.match(YEAR_MONTH_THEN_UNIT_NUMBER)
 function standingAlone(lines: readonly string[]): string[] {
   const dateShape = lines.some(lacksItsDate) ? anyOf(DATE_ALONE, BARE_YEAR) : DATE_ALONE;
   const awaitsAnotherDate = (line: string) => ABOUT_ANOTHER_DATE.test(line) && !/\d/.test(line);
-  return lines.filter(
-    (line, index) => dateShape.test(line) && !awaitsAnotherDate(lines[index - 1] ?? ''),
-  );
+  return lines
+    .map((line) => line.replace(GARBLED_KEYWORD, ''))
+    .filter((line, index) => dateShape.test(line) && !awaitsAnotherDate(lines[index - 1] ?? ''));
 }
 
 /** A table with its keywords in one row and their values in the next. */

@@ -11,7 +11,7 @@ const SPACE_WITHIN_JAPANESE =
 const ONE_READ_FOR_A_HYPHEN = /(?<=[A-Z\d])一(?=[A-Z\d])/g;
 
 const PLATE_WORDING = anyOf(
-  /\d ?(?:V|Hz|kW)\b/,
+  /\d ?(?:Hz|k?W)\b|[AD]C ?[\d.]+ ?V|\dV\W+[\d.]+ ?m?A\b/,
   /定格|消費電力|ガス消費量|ガス種/,
   /製造番号|製造No|製番|製造年|年製|年式|標準使用期間/,
   /serial|\bS\/N\b|made in|assembled in/,
