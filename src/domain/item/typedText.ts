@@ -1,6 +1,6 @@
 const FULL_WIDTH_DIGITS_AND_LETTERS = /[０-９Ａ-Ｚａ-ｚ]+/g;
-// Control characters other than a line break, and halves of a character that a paste cut in two.
-const UNPRINTABLE = /(?!\n)[\p{Cc}\p{Cs}]/gu;
+// Control characters but the line break, half of a character cut by a paste, the no-break space.
+const UNPRINTABLE = /(?!\n)[\p{Cc}\p{Cs}\u00A0]/gu;
 // After kana, ー is a letter (ルーター). Anywhere else in a model number it was meant as a hyphen.
 const DASH_LOOK_ALIKES = /[‐‑‒–—―−]|(?<![ぁ-ヺ])ー/g;
 

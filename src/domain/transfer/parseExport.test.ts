@@ -26,6 +26,7 @@ test.each([
   ['amid words with braces of their own', `memo {old} {"a": 1}\n${text}\nbye :-}`],
   ['wrapped by a mail program', text.replace(/.{37}/g, '$&\r\n')],
   ['with its quotes curled by an editor', text.replaceAll('"', '”')],
+  ['with no-break spaces', text.replace('{', '{\u00A0')],
   ['pasted twice', text + text],
   ['with its fields in another order', JSON.stringify({ items: [item], format: 'item-timing-v1' })],
 ])('an export %s is read whole', (_, pasted) => {

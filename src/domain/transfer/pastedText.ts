@@ -6,7 +6,7 @@ export interface JsonObjectText {
 
 /** The outermost JSON objects in a text, as a note, a mail or a chat message hands them back. */
 export function jsonObjectsIn(pasted: string): JsonObjectText[] {
-  const text = straightenQuotes(unwrapLines(pasted));
+  const text = straightenQuotes(restoreSpaces(unwrapLines(pasted)));
   const objects: JsonObjectText[] = [];
   const opening = /\{\s*"/g;
 
@@ -20,6 +20,9 @@ export function jsonObjectsIn(pasted: string): JsonObjectText[] {
 
 // Mail wraps long lines. JSON writes a user's own line break as \n, so a real one is never data.
 const unwrapLines = (text: string) => text.replace(/[\r\n]/g, '');
+
+// Rich-text mail swaps spaces for no-break ones, which JSON forbids and saved text never holds.
+const restoreSpaces = (text: string) => text.replace(/\u00A0/g, ' ');
 
 // An editor that curls quotes curls all of them. In any other text, curly quotes are the user's.
 const straightenQuotes = (text: string) =>
