@@ -7,5 +7,9 @@ export const isHeading = (row: ListRow): row is StatusGroup => 'items' in row;
 
 /** Each status's heading, followed by its items. */
 export function listRows(items: readonly Timed[]): ListRow[] {
-  return groupByStatus(items).flatMap((group) => [group, ...group.items]);
+  // concat copies whole arrays at once, where flatMap would visit each item at every keystroke.
+  return groupByStatus(items).reduce<ListRow[]>(
+    (rows, group) => rows.concat(group, group.items),
+    [],
+  );
 }
