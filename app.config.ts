@@ -1,18 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import unusedAndroidPermissions from './plugins/unusedAndroidPermissions.json';
 
 // Only the development build may reach the network: it loads its code from the dev server.
 const isDevelopment = process.env.APP_VARIANT === 'development';
 
 // Its own id lets it sit beside the real app, and keeps it away from that app's data.
 const appId = isDevelopment ? 'app.kaikaeplanner.dev' : 'app.kaikaeplanner';
-
-const UNUSED_ANDROID_PERMISSIONS = [
-  'android.permission.ACCESS_WIFI_STATE',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.VIBRATE',
-  'com.google.android.c2dm.permission.RECEIVE',
-];
 
 const IOS_TEXTS = {
   en: {
@@ -55,7 +48,7 @@ const config: ExpoConfig = {
     package: appId,
     allowBackup: false,
     blockedPermissions: [
-      ...UNUSED_ANDROID_PERMISSIONS,
+      ...Object.values(unusedAndroidPermissions).flat(),
       ...(isDevelopment ? [] : ['android.permission.INTERNET']),
     ],
     adaptiveIcon: {
