@@ -1,8 +1,8 @@
-import { anyOf } from './patterns';
+import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 
 const CODE = /[\w$§€£¢]+(?:[-/.][\w$§€£¢]+)*(?:\([A-Z]{1,3}\)(?:-[A-Z\d]+)?)?/g;
 
-const NOT_A_MODEL = anyOf(
+const NOT_A_MODEL = anyOfIgnoringCase(
   /^(?:AC|DC)?(?:[\d./-]+(?:V|VA|VAC|VDC|m?Ah?|k?Wh?|[kMG]?Hz))+$/, // electrical ratings
   /^[\d./-]+(?:k?g|m?L|[mc]?m|[kM]?Pa|kcal|MJ|dB|rpm|[GT]B)(?:\/\w+)?$/, // other measures
   /^(?:R|HFC|HCFC|CFC)-?(?:12|22|32|134a|290|4\d\d[A-C]|502|600a?|744|1234yf)$/, // refrigerants
@@ -50,7 +50,7 @@ export function looksMisread(code: string, lines: readonly string[]): boolean {
   return endsInStrayBracket || MISREADINGS.some((sign) => sign.test(code));
 }
 
-/** Recognition often sets a hyphen apart, as in "RC- 10ZPK". */
+/** Recognition often sets a hyphen apart, as in "RC- 10ZPK" or "RC - 10ZPK". */
 export function closeUpHyphens(line: string): string {
-  return line.replace(/(?<=[A-Z\d]) ?- ?(?=\w)/g, '-');
+  return line.replace(/(?<=[A-Z\d])(?:- | -)(?=\w)|(?<=\b[A-Z]{1,4}) - (?=\w)/g, '-');
 }

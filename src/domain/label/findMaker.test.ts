@@ -25,6 +25,11 @@ test.each([
   ],
   ['a name inside an English word is none', ['Example International Inc.'], null],
   ['a name inside a model number is none', ['型番 HP-200-LG'], null],
+  [
+    'a brand that the product works with is no maker',
+    ['AC100V', 'SHARP Google対応テレビ'],
+    'sharp',
+  ],
   ['a city is no maker', ['AC100V', '茨城県日立市'], null],
   ['a colour is no maker', ['AC100V', '色：ブラウン'], null],
   [

@@ -1,6 +1,7 @@
 import { namesOfMaker } from '../../catalog/names';
 import type { Maker } from '../../catalog/types';
-import { anyOf, onlyOne } from './patterns';
+import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
+import { onlyOne } from './patterns';
 import { looksLikePlate } from './plateText';
 
 interface Name {
@@ -8,17 +9,26 @@ interface Name {
   text: string;
 }
 
-const COMPANY = anyOf(
+const COMPANY = anyOfIgnoringCase(
   /株式会|式会社|合同会社|\(株\)/,
   /\b(?:Ltd|Inc|Corp|Corporation|Company|LLC|GmbH)\b/,
 );
-const MADE_BY = anyOf(/製造元|製造者|製造事業者|メーカー/, /(?:designed|made|manufactured) by/);
-const ABOUT_ANOTHER_COMPANY = anyOf(
-  /商標|ライセンス|対応|互換/,
+const MADE_BY = anyOfIgnoringCase(
+  /製造元|製造者|製造事業者|メーカー/,
+  /(?:designed|made|manufactured) by/,
+);
+const ABOUT_ANOTHER_COMPANY = anyOfIgnoringCase(
+  /商標|ライセンス/,
   /trademark|licen[sc]e|compatible|works with|made for|windows/,
 );
 
-// Letters that recognition confuses, as in ダイニチエ業.
+const WORKS_WITH = /(?:^| )\S+ ?(?:対応|互換)/g;
+
+// What follows a name when it is an ordinary word: 日立市, ブラウン管, コロナ放電, 日産 25kg.
+const ORDINARY_WORD_ENDING = /^(?:[市町管能]|放電|製氷| ?\d+ ?KG)/;
+const COLOUR_KEYWORD = /(?:色|カラー)[ :]*$/;
+
+// Recognition confuses these, as in ダイニチエ業. 工, 二, ニ and エ all count as one letter.
 const LOOK_ALIKES: Record<string, string> = {
   工: 'エ',
   力: 'カ',
@@ -32,7 +42,9 @@ const LOOK_ALIKES: Record<string, string> = {
 
 export function findMaker(lines: readonly string[], makers: readonly Maker[]): string | null {
   const names = longestFirst(makers);
-  const ownLines = lines.filter((line) => !ABOUT_ANOTHER_COMPANY.test(line));
+  const ownLines = lines
+    .filter((line) => !ABOUT_ANOTHER_COMPANY.test(line))
+    .map((line) => line.replace(WORKS_WITH, ' '));
 
   const companies = ownLines
     .filter((line) => COMPANY.test(line) || MADE_BY.test(line))
@@ -91,6 +103,5 @@ function isPartOfAnotherWord(before: string, name: string, after: string): boole
   // デル in モデル, アンカー in アンカーボルト. A company's own name may run on: ハイアールジャパン.
   const runsOn = /[ァ-ヺー]$/.test(name) && /^[ァ-ヺー]/.test(after) && !COMPANY.test(after);
   if (runsOn || (/^[ァ-ヺ]/.test(name) && /[ァ-ヺー]$/.test(before))) return true;
-  // The city of 日立, ブラウン管 (a picture tube), コロナ放電, 日産 25kg (daily output), a colour.
-  return /^(?:[市町管]|放電|製氷|能カ| ?\d+ ?KG)/.test(after) || /(?:色|カラー)[ :]*$/.test(before);
+  return ORDINARY_WORD_ENDING.test(after) || COLOUR_KEYWORD.test(before);
 }

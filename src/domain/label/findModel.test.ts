@@ -56,7 +56,9 @@ test.each([
   ],
   ['a serial number does not fill in for a lost value', ['品番', '製造番号', 'JT-407633'], null],
   ['a code followed by 型 is the model', ['115-1076 型', 'AC100V'], '115-1076'],
-  ['a screen size followed by 型 is not', ['21.5型', 'AC100V'], null],
+  ['a dash between two values is not closed up', ['型番 AB-123 - 100V'], 'AB-123'],
+  ['half of a code that lost its hyphen is no model', ['型番 KJ 43X8000H'], null],
+  ['a screen size followed by 型 is no model', ['21.5型', 'AC100V'], null],
   [
     'a code after the product’s name is the model',
     ['XY-900', '充電式掃除機 SV07MH', 'AC100V'],

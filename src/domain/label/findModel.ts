@@ -1,3 +1,4 @@
+import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 import { withoutAccessories } from './accessories';
 import {
   closeUpHyphens,
@@ -8,11 +9,11 @@ import {
   looksLikeSerial,
   looksMisread,
 } from './codes';
-import { endsWithModelKeyword, SALES_KEYWORD, TYPE_KEYWORD } from './modelKeywords';
-import { anyOf, onlyOne, textsAfter } from './patterns';
+import { endsWithModelKeyword, MODEL_KEYWORD, SALES_KEYWORD, TYPE_KEYWORD } from './modelKeywords';
+import { onlyOne, textsAfter } from './patterns';
 import { looksLikePlate } from './plateText';
 
-const OTHER_CODE_KEYWORD = anyOf(
+const OTHER_CODE_KEYWORD = anyOfIgnoringCase(
   /番号|製番|機番|記号|ロット|シリアル|認証|認定|登録|規格|冷媒|〒|お問|窓口/,
   /\b(?:serial|ser|lot|No|[SP]\/?N|SSID|KEY|PIN|MAC|IMEI|JIS|IEC|FCC|ID|TEL|FAX|Ver|Rev)\b/,
 );
@@ -51,14 +52,19 @@ function belowKeyword(lines: readonly string[]): string | null {
 
 /** Among the codes that nothing else accounts for. */
 function withoutKeyword(lines: readonly string[]): string | null {
-  const unclaimed = lines.map(
-    (line) => line.split(anyOf(OTHER_CODE_KEYWORD, RATING_KEYWORD))[0] ?? '',
-  );
+  const unclaimed = lines
+    .filter((line) => !hasBrokenCode(line))
+    .map((line) => line.split(anyOfIgnoringCase(OTHER_CODE_KEYWORD, RATING_KEYWORD))[0] ?? '');
   const calledAType = unclaimed.flatMap(codeBeforeTypeSuffix);
   const codes = unclaimed.flatMap(codesIn).filter(hasModelShape);
   const hyphenated = codes.filter((code) => code.includes('-'));
   const [named] = unclaimed.flatMap(codeAfterProductName);
   return onlyOne(calledAType) ?? named ?? onlyOne(hyphenated) ?? onlyOne(codes);
+}
+
+/** 型番 KJ 43X8000H has lost its hyphen, and half a model number is a wrong one. */
+function hasBrokenCode(line: string): boolean {
+  return textsAfter(MODEL_KEYWORD, line).some((text) => /^[A-Z]{1,3} /.test(text));
 }
 
 /** 充電式掃除機 ZB3114AK. */

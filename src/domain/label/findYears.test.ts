@@ -62,6 +62,8 @@ test.each([
     ['【設計上の標準使用期間】10年 【製造年】2021年'],
     [2021],
   ],
+  ['a model’s colour suffix is no era', ['JR-N40H-H 19年製'], [2019]],
+  ['a short date with no clear order gives none', ['MFG DATE 12/05/19'], []],
   ['every candidate is given', ['製造 2020年 製造 2019年'], [2019, 2020]],
   ['years before 1980 or still to come are dropped', ['1979年製', '2028年製'], []],
 ])('%s', (_, lines, years) => {

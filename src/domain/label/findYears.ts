@@ -1,27 +1,28 @@
+import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 import { EARLIEST_LABEL_YEAR, leadingYear } from './dates';
-import { anyOf, textsAfter } from './patterns';
+import { textsAfter } from './patterns';
 import { isSentence, looksLikePlate } from './plateText';
 
-const MADE_KEYWORD = anyOf(
+const MADE_KEYWORD = anyOfIgnoringCase(
   /(?:製造|生産)(?:年月日|年月|年度|年|時期|日)?(?:\(西暦\)|西暦)?|年式/,
   /\b(?:mfg|mfd|manufactured?|manufacturing|production)\b\.?(?: ?(?:date|year|in|on)\b)?/,
 );
-const ABOUT_ANOTHER_DATE = anyOf(
+const ABOUT_ANOTHER_DATE = anyOfIgnoringCase(
   /目標|基準|規格|改正|JIS|IEC/, // standards and energy targets
   /点検|期限|保証|交換/, // dates still to come
   /発売|購入|買い?上|設置|据付|施工|発行/, // other events
   /©|\(c\)|copyright|rights|since/,
 );
 
-const WRITTEN_YEAR = /(?:昭和|平成|令和|\b[SHR]|(?<!\d))(?: ?\d+ ?|元)年/g;
-const MADE_SUFFIX = anyOf(
+const WRITTEN_YEAR = /(?:昭和|平成|令和|(?<![\w-])[SHR]|(?<!\d))(?: ?\d+ ?|元)年/g;
+const MADE_SUFFIX = anyOfIgnoringCase(
   /^[\d 月日]*(?:製(?!以[降前]|から|まで|造[年番日時元者])|式)/, // not 2018年製以降, "made in or after"
   /^ ?(?:\d ?[~〜-] ?\d\d? ?月|[上下]半?期)/, // half-years
 );
 const YEAR_MONTH_THEN_MADE = /\b\d{4}(?:[./-]\d\d?)?(?= ?製(?:造?$|造? ))/g;
 const YEAR_MONTH_THEN_UNIT_NUMBER =
   /(?<![\w-])(?:\d\d){1,2}\.[01]\d(?= ?[-. ] ?\d{4,}(?![\d ]*[kmMWV]))/g;
-const DATE_ALONE = anyOf(
+const DATE_ALONE = anyOfIgnoringCase(
   /^(?:\d{4}|(?:昭和|平成|令和|[SHR]) ?(?:\d\d?|元)) ?年(?: ?\d\d? ?月)?$/,
   /^(?:\d{4}|[HR]\d\d?)[./-](?:0?[1-9]|1[0-2])(?:[./-]\d\d?)?$/,
 );
@@ -66,7 +67,9 @@ const openingASerial = (line: string) => line.match(YEAR_MONTH_THEN_UNIT_NUMBER)
 
 /** A date on a line of its own. A bare 2019 or H25 counts only if a keyword lacks its value. */
 function standingAlone(lines: readonly string[]): string[] {
-  const dateShape = lines.some(lacksItsDate) ? anyOf(DATE_ALONE, BARE_YEAR) : DATE_ALONE;
+  const dateShape = lines.some(lacksItsDate)
+    ? anyOfIgnoringCase(DATE_ALONE, BARE_YEAR)
+    : DATE_ALONE;
   const awaitsAnotherDate = (line: string) => ABOUT_ANOTHER_DATE.test(line) && !/\d/.test(line);
   return lines
     .map((line) => line.replace(GARBLED_KEYWORD, ''))

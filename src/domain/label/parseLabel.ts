@@ -4,7 +4,7 @@ import { findModel } from './findModel';
 import { findYears } from './findYears';
 import { isOtherPaperwork, tidyLines } from './plateText';
 
-export interface LabelFields {
+interface LabelFields {
   makerId: string | null;
   model: string | null;
   /** Every plausible year of manufacture, the earliest first. */

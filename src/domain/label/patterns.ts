@@ -1,8 +1,3 @@
-/** A case-insensitive pattern that matches wherever one of the given patterns does. */
-export function anyOf(...patterns: RegExp[]): RegExp {
-  return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'i');
-}
-
 /** What follows each occurrence of the keyword on the line, less the punctuation between. */
 export function textsAfter(keyword: RegExp, line: string): string[] {
   const [, ...texts] = line.split(keyword);

@@ -1,5 +1,5 @@
+import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 import { foldDashes } from '../item/typedText';
-import { anyOf } from './patterns';
 
 // No plate has a longer row. The cap bounds every pattern's work on a line, so time is linear.
 const MAX_ROW_LENGTH = 300;
@@ -10,15 +10,16 @@ const SPACE_WITHIN_JAPANESE =
   /(?<=[ぁ-ヿ一-鿿]) (?=[ぁ-ゖ一-鿿])|(?<![ァ-ー]{2})(?<=[ぁ-ヿ一-鿿]) (?=[ァ-ー])/g;
 const ONE_READ_FOR_A_HYPHEN = /(?<=[A-Z\d])一(?=[A-Z\d])/g;
 
-const PLATE_WORDING = anyOf(
-  /\d ?(?:Hz|k?W)\b|[AD]C ?[\d.]+ ?V|\dV\W+[\d.]+ ?m?A\b/,
+const PLATE_WORDING = anyOfIgnoringCase(
+  /\d ?Hz|(?<![\w-])\d+ ?k?W\b/,
+  /[AD]C ?[\d.]+ ?V|\dV\W+[\d.]+ ?m?A\b/,
   /定格|消費電力|ガス消費量|ガス種/,
   /製造番号|製造No|製番|製造年|年製|年式|標準使用期間/,
   /serial|\bS\/N\b|made in|assembled in/,
   /[型形][番式名]|品番|\bmodel\b/,
 );
 
-const OTHER_PAPERWORK = anyOf(
+const OTHER_PAPERWORK = anyOfIgnoringCase(
   /賞味期限|消費期限|原材料|栄養成分|保存方法|製造所固有/, // food
   /領収|レシート|小計|税込|税抜|お釣/, // receipts and price tags
   /お届け|送り状|伝票/, // parcels
