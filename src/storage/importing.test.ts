@@ -36,10 +36,10 @@ test('importing twice equals importing once', () =>
       const phone = await aRunningPhone(own);
       const backup = await backupOf(await aPhone(incoming));
       await importBackup(phone, backup, chosenMode);
-      const afterOnce = await phone.storedItems();
+      const afterOnce = await phone.itemsWithPhotoContents();
       await importBackup(phone, backup, chosenMode);
 
-      expect(await phone.storedItems()).toEqual(afterOnce);
+      expect(await phone.itemsWithPhotoContents()).toEqual(afterOnce);
     }),
   ));
 

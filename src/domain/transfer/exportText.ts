@@ -13,9 +13,12 @@ export function exportText(items: readonly Item[], now: Date): string {
     (time, item) => Math.max(time, Date.parse(item.updatedAt)),
     now.getTime(),
   );
-  return JSON.stringify({
-    format: EXPORT_FORMAT,
-    exportedAt: new Date(latest).toISOString(),
-    items,
-  });
+  const exportedAt = new Date(latest).toISOString();
+  return escapeFragile(JSON.stringify({ format: EXPORT_FORMAT, exportedAt, items }));
+}
+
+// Mail swaps a space for a line break, and an editor that curls quotes hides the user's own.
+// As JSON escapes, these characters survive both.
+function escapeFragile(json: string): string {
+  return json.replaceAll(' ', '\\u0020').replaceAll('“', '\\u201c').replaceAll('”', '\\u201d');
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { array, assert, integer, jsonValue, property } from 'fast-check';
-import { anExport, anItem, catalog, edited, THIS_YEAR } from '../../../test/builders';
+import { anExport, anItem, catalog, edited, NOW, THIS_YEAR } from '../../../test/builders';
 import expectedResults from '../../../test/fixtures/transfer/expected.json';
 import { exportText } from './exportText';
 import { MAX_EXPORT_LENGTH, parseExport } from './parseExport';
@@ -15,8 +15,8 @@ function counts(text: string) {
     : { reason: result.reason };
 }
 
-const item = anItem({ name: 'A "big" } one', note: 'Line one\nLine two \\' });
-const text = anExport([item]);
+const item = anItem({ name: 'A "big" } “one”', note: 'Line one\nLine two \\' });
+const text = exportText([item], NOW);
 
 test.each(Object.entries(expectedResults))('%s gives %j', (file, expected) => {
   expect(counts(readFileSync(`test/fixtures/transfer/${file}`, 'utf8'))).toEqual(expected);
@@ -27,6 +27,8 @@ test.each([
   ['wrapped by a mail program', text.replace(/.{37}/g, '$&\r\n')],
   ['with its quotes curled by an editor', text.replaceAll('"', '”')],
   ['with no-break spaces', text.replace('{', '{\u00A0')],
+  ['wrapped at its spaces', text.replaceAll(' ', '\r\n')],
+  ['after a cut-off copy of itself', text.slice(0, 200) + text],
   ['pasted twice', text + text],
   ['with its fields in another order', JSON.stringify({ items: [item], format: 'item-timing-v1' })],
 ])('an export %s is read whole', (_, pasted) => {

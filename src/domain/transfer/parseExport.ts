@@ -23,7 +23,7 @@ export interface ExportContents {
   skipped: SkippedItem[];
 }
 
-export type ParsedExport = ({ ok: true } & ExportContents) | { ok: false; reason: Rejection };
+type ParsedExport = ({ ok: true } & ExportContents) | { ok: false; reason: Rejection };
 
 type Envelope =
   { ok: true; records: unknown[]; year: number | null } | { ok: false; reason: Rejection };
@@ -44,7 +44,7 @@ export function parseExport(
 
   const itemsById = new Map<string, Item>();
   const skipped: SkippedItem[] = [];
-  for (const envelope of exportTexts.map(openEnvelope)) {
+  for (const envelope of withoutCutCopies(exportTexts).map(openEnvelope)) {
     if (!envelope.ok) return envelope;
 
     const schema = itemSchema(kindIds, Math.max(currentYear, envelope.year ?? currentYear));
@@ -59,6 +59,13 @@ export function parseExport(
     }
   }
   return { ok: true, items: [...itemsById.values()], skipped };
+}
+
+/** An export that was cut off does no harm beside a whole copy of itself. */
+function withoutCutCopies(texts: JsonObjectText[]): JsonObjectText[] {
+  const formatAndDate = ({ json }: JsonObjectText) => json.split('"items"', 1)[0];
+  const whole = new Set(texts.filter(({ isWhole }) => isWhole).map(formatAndDate));
+  return texts.filter((text) => text.isWhole || !whole.has(formatAndDate(text)));
 }
 
 function openEnvelope({ json, isWhole }: JsonObjectText): Envelope {

@@ -4,9 +4,16 @@ export interface JsonObjectText {
   isWhole: boolean;
 }
 
+const START_OF_AN_EXPORT = /(?=\{\s*"format"\s*:\s*"item-timing)/;
+
 /** The outermost JSON objects in a text, as a note, a mail or a chat message hands them back. */
 export function jsonObjectsIn(pasted: string): JsonObjectText[] {
   const text = straightenQuotes(restoreSpaces(unwrapLines(pasted)));
+  // Each export is searched apart, so that something unfinished before it cannot swallow it.
+  return text.split(START_OF_AN_EXPORT).flatMap(outermostObjects);
+}
+
+function outermostObjects(text: string): JsonObjectText[] {
   const objects: JsonObjectText[] = [];
   const opening = /\{\s*"/g;
 

@@ -43,6 +43,14 @@ describe('replace', () => {
     ]);
   });
 
+  test('takes a backup’s photo even when nothing else differs', () => {
+    const theirs = { ...own, photoUri: 'photos/theirs.jpg' };
+
+    expect(planImport(withPhotos(own), withPhotos(theirs), 'replace').updated).toMatchObject([
+      { incomingPhoto: 'photos/theirs.jpg' },
+    ]);
+  });
+
   test('removes the items that the export lacks', () => {
     expect(planImport(withPhotos(own), withoutPhotos(anItem()), 'replace').removed).toEqual([own]);
   });
@@ -71,12 +79,15 @@ describe.each(['merge', 'replace'] as const)('under %s', (mode) => {
     ]);
   });
 
-  test('an incoming photoUri is counted as missing, and never stored', () => {
+  test('an incoming photoUri is never stored', () => {
     const claimsOurPhoto = anItem({ photoUri: 'photos/own.jpg' });
 
     expect(planImport(withPhotos(own), withoutPhotos(claimsOurPhoto), mode)).toMatchObject({
       added: [{ item: { photoUri: null }, incomingPhoto: null }],
-      photosMissing: 1,
     });
+  });
+
+  test('a photo that stays behind is counted as missing', () => {
+    expect(planImport(withPhotos(), withoutPhotos(newer), mode).photosMissing).toBe(1);
   });
 });

@@ -10,9 +10,9 @@ interface ItemsWithPhotos {
   photos: ReadonlySet<string>;
 }
 
-export type Incoming = ExportContents & ItemsWithPhotos;
+type Incoming = ExportContents & ItemsWithPhotos;
 
-export interface PlannedWrite {
+interface PlannedWrite {
   /** Its `photoUri` is this phone's own, or null. */
   item: Item;
   /** The backup's photo that the item is to get instead. */
@@ -43,7 +43,7 @@ export function planImport(
 
     if (!own) {
       plan.added.push({ item: { ...theirs, photoUri: null }, incomingPhoto });
-    } else if (overrules(theirs, own, mode)) {
+    } else if (mode === 'merge' ? isNewer(theirs, own) : incomingPhoto || differs(theirs, own)) {
       plan.updated.push({ item: { ...theirs, photoUri: own.photoUri }, incomingPhoto });
     } else if (!ownPhoto && incomingPhoto) {
       plan.updated.push({ item: own, incomingPhoto });
@@ -54,8 +54,7 @@ export function planImport(
   return plan;
 }
 
-function overrules(theirs: Item, own: Item, mode: ImportMode): boolean {
-  if (mode === 'merge') return isNewer(theirs, own);
+function differs(theirs: Item, own: Item): boolean {
   // Each phone names its photo files itself, so a different name is no difference.
   return ITEM_FIELDS.some((field) => field !== 'photoUri' && theirs[field] !== own[field]);
 }

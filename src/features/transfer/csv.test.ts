@@ -58,6 +58,9 @@ test.each([
   '00123',
   '3-1',
   '1E5',
+  '(100)',
+  'MAR-10',
+  'TRUE',
   '19355448107053',
 ])('the text %j stays text', (note) => {
   expect(rowFor({ note })?.Note).toBe(`'${note}`);

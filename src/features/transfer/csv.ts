@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 import type { Catalog } from '../../catalog/createCatalog';
+import { anyOfIgnoringCase } from '../../domain/anyOfIgnoringCase';
 import type { Item } from '../../domain/item/item';
 import { isReplaced } from '../../domain/plan/history';
 import { BAR_NAMES, timeItem, type BarName, type Timed } from '../../domain/timing/timing';
@@ -11,8 +12,13 @@ type Column = [heading: string, cellOf: (timed: Timed) => string | number | null
 // Without it, Japanese Excel reads the file as Shift JIS.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-// Text that a spreadsheet would run as a formula, or turn into a number or a date (0012, 3-1, 1E5).
-const NEEDS_APOSTROPHE = /^[=+\-@＝＋－＠\t\r]|^\d[\d.,:/%年月日Ee+-]*$/;
+// Text that a spreadsheet would not leave as it is.
+const NEEDS_APOSTROPHE = anyOfIgnoringCase(
+  /^[=+\-@＝＋－＠\t\r]/, // a formula
+  /^[(¥$.]?\d[\d.,:/% 年月日E+)-]*$/, // a number or a date: 0012, 3-1, 1E5
+  /^(?:\d+-)?(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)[ -]?\d*$/, // MAR-10
+  /^(?:TRUE|FALSE)$/,
+);
 
 export function itemsToCsv(
   items: readonly Item[],
@@ -44,7 +50,7 @@ function columnsFor(catalog: Catalog, text: Dictionary): Column[] {
     const title = text.bar.title[name];
     function sourceOf(timed: Timed) {
       const figure = timed[name]?.figure;
-      return figure && (figure.source ? citations.get(figure.source) : text.source.own);
+      return figure && (figure.source ? citations.get(figure.source) : wording.sourceLabel(null));
     }
     return [
       [csv.years(title), (timed) => timed[name]?.figure.years],
