@@ -2,7 +2,7 @@ const FULL_WIDTH_DIGITS_AND_LETTERS = /[０-９Ａ-Ｚａ-ｚ]+/g;
 // Control characters but the line break, half of a character cut by a paste, the no-break space.
 const UNPRINTABLE = /(?!\n)[\p{Cc}\p{Cs}\u00A0]/gu;
 // After kana, ー is a letter (ルーター). Anywhere else in a model number it was meant as a hyphen.
-const DASH_LOOK_ALIKES = /[‐‑‒–—―−]|(?<![ぁ-ヺ])ー/g;
+export const DASHES = /[-‐‑‒–—―−ー](?<![ぁ-ヺ]ー)/g;
 
 export function cleanText(typed: string): string {
   return typed
@@ -21,5 +21,5 @@ export function cleanModel(typed: string): string {
 }
 
 export function foldDashes(text: string): string {
-  return text.replace(DASH_LOOK_ALIKES, '-');
+  return text.replace(DASHES, '-');
 }

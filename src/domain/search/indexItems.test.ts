@@ -29,6 +29,10 @@ test('search finds a maker that was typed', () => {
   expect(search(index, '工房')).toEqual([other]);
 });
 
+test('ー is a letter, so ソニー does not find パナソニック', () => {
+  expect(search(index, 'ソニー')).toEqual([]);
+});
+
 test('every word of a search has to match', () => {
   expect(search(index, '実家 sofa')).toEqual([]);
 });

@@ -7,7 +7,7 @@ import { foldForSearch, indexByNames, type Searchable } from './matching';
 export function indexItems(items: readonly Timed[], catalog: Catalog): Searchable<Timed>[] {
   const kindTexts = textsById(indexByNames(catalog.kinds, namesOfKind));
   const makerTexts = textsById(indexByNames(catalog.makers, namesOfMaker));
-  // Folding one long text is faster than folding thousands. Saved text never holds a tab.
+  // Folding one long text is faster than folding thousands. The item schema removes every tab.
   const ownTexts = foldForSearch(items.map(ownText).join('\t')).split('\t');
 
   return items.map((timed, index) => {

@@ -1,7 +1,7 @@
+import { DASHES } from '../item/typedText';
+
 const HIRAGANA = /[ぁ-ゖ]/g;
 const HIRAGANA_TO_KATAKANA = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-// Dropped, so that NRF507 finds NR-F507T and プリンター finds プリンタ.
-const DASHES = /[-‐‒–—―−ー]/g;
 
 /** Removes what a search ignores: width, case, dashes, and hiragana against katakana. */
 export function foldForSearch(text: string): string {
