@@ -62,7 +62,7 @@ const config: ExpoConfig = {
     './plugins/withPrivateAndroid',
     './plugins/withoutPush',
     ['expo-router', { sitemap: false }],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1F5F5B' }],
     '@react-native-vector-icons/material-design-icons',
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     [

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';

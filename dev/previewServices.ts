@@ -33,6 +33,7 @@ export const previewServices: Services = {
   confirm: async ({ title, message, confirmLabel }) =>
     window.confirm(`${title}\n${message}\n\nOK: ${confirmLabel}`),
   openPhoneSettings: async () => window.alert('A phone would open its settings.'),
+  logError: console.warn,
   files,
   pictures,
   labelReader: fakeLabelReader(SAMPLE_PLATE),

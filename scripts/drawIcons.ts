@@ -19,6 +19,8 @@ const PICTURES = {
   icon: `<rect width="1024" height="1024" fill="${GREEN}"/>${MARK}`,
   // Android's masks keep only the middle of an adaptive icon.
   'adaptive-icon': `<g transform="translate(184 184) scale(0.64)">${MARK}</g>`,
+  // Android draws only this one's outline, in a colour of its own.
+  'notification-icon': `<g transform="translate(-179 -179) scale(1.35)">${MARK}</g>`,
   splash: `<rect width="1024" height="1024" rx="230" fill="${GREEN}"/>${MARK}`,
 };
 

@@ -72,7 +72,10 @@ export async function aPhone(items: Item[] = [], overrides: Partial<Services> = 
     database,
     disk,
     storedItems: () => readItems(database),
-    /** The stored items, with each `photoUri` swapped for what its file contains. */
+    /**
+     * The stored items, with each `photoUri` swapped for what its file contains. A test's photo
+     * contains its first name, so this traces it through every copy and renaming.
+     */
     itemsWithPhotoContents: async () =>
       (await readItems(database)).map((item) => ({ ...item, photoUri: photoOf(item) })),
     photoFiles: () => filesUnder(disk, 'documents/photos'),
@@ -100,6 +103,7 @@ function standIns(
     async openPhoneSettings() {
       outside.settingsOpened = true;
     },
+    logError: () => undefined,
     files: createMemoryFiles(disk),
     archives: createMemoryArchives(disk),
     labelReader: fakeLabelReader([]),

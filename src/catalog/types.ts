@@ -7,7 +7,7 @@ export const KIND_GROUPS = [
   'commercial',
 ] as const;
 
-export type KindGroup = (typeof KIND_GROUPS)[number];
+type KindGroup = (typeof KIND_GROUPS)[number];
 export type Disposal = 'appliance-recycling' | 'pc-recycling';
 
 export interface Note {
@@ -52,7 +52,7 @@ export interface Maker {
   aliases: string[];
 }
 
-export interface MakerPartsPeriod {
+interface MakerPartsPeriod {
   makerId: string;
   kindId: string;
   partsYears: number;

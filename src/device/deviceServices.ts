@@ -30,6 +30,7 @@ export const deviceServices: Services = {
   language,
   confirm,
   openPhoneSettings: () => Linking.openSettings(),
+  logError: (error) => console.error(error),
   files,
   pictures,
   labelReader,

@@ -6,6 +6,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createQueue } from '../services/createQueue';
@@ -15,6 +16,16 @@ const CHANNEL_ID = 'yearly-reminder';
 
 // Two rebuilds at once would each schedule their own copy of every reminder.
 const inTurn = createQueue();
+
+// Without a handler, a reminder that falls due while the app is open is dropped.
+setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
 
 async function ensureChannel(name: string) {
   if (Platform.OS !== 'android') return;

@@ -42,10 +42,14 @@ beforeEach(async () => {
     .mockImplementation(async () => ({ assets: [mockCachedFile('original.heic')] }));
 });
 
-test('the picture is re-encoded, and the picker’s copy deleted', async () => {
+test('the picture is re-encoded', async () => {
   await pictures.pick('library', 'scratch/a/photo.jpg', 1280);
 
   expect(await files.readText('scratch/a/photo.jpg')).toBe('re-encoded.jpg');
+});
+
+test('the picker’s copy is deleted', async () => {
+  await pictures.pick('library', 'scratch/photo.jpg', 1280);
   expect(new File(Paths.cache, 'original.heic').exists).toBe(false);
 });
 

@@ -8,7 +8,7 @@ export type SqlCommand = [sql: string] | [sql: string, values: SqlValue[]];
 
 export interface Database {
   /** For reading only. */
-  execute: (sql: string, values?: SqlValue[]) => Promise<{ rows: unknown[] }>;
+  execute: (sql: string) => Promise<{ rows: unknown[] }>;
   /** One transaction. Rejects an empty list. */
   executeBatch: (commands: SqlCommand[]) => Promise<unknown>;
 }
@@ -113,6 +113,8 @@ export interface Services {
   language: () => Language;
   confirm: (question: Question) => Promise<boolean>;
   openPhoneSettings: () => Promise<void>;
+  /** Notes, for a developer at the phone, the cause behind a message that the user sees. */
+  logError: (error: unknown) => void;
   files: Files;
   pictures: Pictures;
   labelReader: LabelReader;

@@ -15,7 +15,7 @@ export interface ImportSource {
   photos: ReadonlyMap<string, AppPath>;
 }
 
-export type UnpackedBackup =
+type UnpackedBackup =
   ({ ok: true } & ImportSource) | { ok: false; reason: BackupRejection | 'too-large' };
 
 export async function writeBackup(
@@ -45,7 +45,7 @@ export async function writeBackup(
 
 /** Unpacks the export and its photos into `target`, and nothing else that the zip may hold. */
 export async function unpackBackup(
-  { files, archives }: Services,
+  { files, archives, logError }: Services,
   archive: AppPath,
   target: AppPath,
   onProgress: OnProgress,
@@ -64,7 +64,8 @@ export async function unpackBackup(
       text: await files.readText(unpacked(EXPORT_FILE_NAME)),
       photos: new Map(layout.photos.map((photoUri) => [photoUri, unpacked(photoUri)])),
     };
-  } catch {
+  } catch (error) {
+    logError(error);
     return { ok: false, reason: 'damaged' };
   }
 }

@@ -16,7 +16,7 @@ export interface InventoryState {
 }
 
 /** An item to save, and the picture to copy in as its photo, if it gets a new one. */
-export interface ItemWrite {
+interface ItemWrite {
   item: Item;
   newPhoto: AppPath | null;
 }

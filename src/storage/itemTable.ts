@@ -3,7 +3,7 @@ import { ITEM_FIELDS, type Item } from '../domain/item/item';
 import type { Database, SqlCommand } from '../services/types';
 
 /** The table is STRICT, so SQLite itself holds each column to this type. */
-export type ItemRow = Omit<Item, 'purchaseApprox'> & { purchaseApprox: number };
+type ItemRow = Omit<Item, 'purchaseApprox'> & { purchaseApprox: number };
 
 const SAVE_ITEM = `
   INSERT INTO items (${ITEM_FIELDS.join(', ')})

@@ -14,11 +14,11 @@ export const INITIAL_SETTINGS: Settings = {
 };
 
 export async function readSettings(database: Database): Promise<Settings> {
-  const { rows } = await database.execute(
-    'SELECT json_group_object(key, json(json)) AS json FROM settings',
+  const { rows } = await database.execute('SELECT key, json FROM settings');
+  const stored = (rows as { key: string; json: string }[]).map(
+    ({ key, json }): [string, unknown] => [key, JSON.parse(json)],
   );
-  const [{ json }] = rows as [{ json: string }];
-  return { ...INITIAL_SETTINGS, ...(JSON.parse(json) as Partial<Settings>) };
+  return { ...INITIAL_SETTINGS, ...Object.fromEntries(stored) };
 }
 
 export function settingsCommands(changed: Partial<Settings>): SqlCommand[] {

@@ -39,7 +39,6 @@ export const en = {
     saveFailed:
       "Couldn't save, so nothing was changed. Check the phone's free space and try again.",
     items,
-    years,
     year: (year: number) => String(year),
     noYear: 'Not set',
     otherYear: 'Another year',
@@ -217,6 +216,7 @@ export const en = {
 
   picture: {
     take: 'Take a photo',
+    preparing: 'Preparing the photo…',
     choose: 'Choose a photo',
     denied: 'The camera is not allowed. Allow it in Settings, or choose a photo instead.',
     failed: "Couldn't get the photo. Try again, or use another one.",
@@ -252,7 +252,7 @@ export const en = {
     steadyRate:
       'The monthly amount is a steady rate over each item’s whole life. It does not cover what is already due.',
     shortYen: (amount: number) => {
-      if (amount >= 1_000_000) return `¥${inUnitsOf(1_000_000, amount)}M`;
+      if (inUnitsOf(1000, amount) >= 1000) return `¥${inUnitsOf(1_000_000, amount)}M`;
       return amount >= 1000 ? `¥${inUnitsOf(1000, amount)}k` : yen(amount);
     },
     leftOut: (count: number) => `${items(count)} left out`,

@@ -32,7 +32,6 @@ export const ja: Dictionary = {
     saveFailed:
       '保存できませんでした。データは元のままです。端末の空き容量を確認して、もう一度お試しください。',
     items,
-    years: (count) => `${count}年`,
     year: (year) => `${year}年`,
     noYear: '未選択',
     otherYear: 'ほかの年',
@@ -201,6 +200,7 @@ export const ja: Dictionary = {
 
   picture: {
     take: '写真を撮る',
+    preparing: '写真を準備しています…',
     choose: '写真を選ぶ',
     denied:
       'カメラの使用が許可されていません。端末の設定で許可するか、撮影済みの写真を選んでください。',
@@ -237,7 +237,7 @@ export const ja: Dictionary = {
     steadyRate:
       '積立の目安は、予算を使用年数でならした金額です。すでに時期が来ている分は、これだけではまかなえません。',
     shortYen: (amount) => {
-      if (amount >= 100_000_000) return `${inUnitsOf(100_000_000, amount)}億`;
+      if (inUnitsOf(10_000, amount) >= 10_000) return `${inUnitsOf(100_000_000, amount)}億`;
       return amount >= 10_000 ? `${inUnitsOf(10_000, amount)}万` : `${amount}円`;
     },
     leftOut: (count) => `計算に入っていないもの ${items(count)}`,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 import { textStyles, useColors } from './theme';
 
 export interface InputProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'> {
@@ -9,12 +9,16 @@ export interface InputProps extends Omit<TextInputProps, 'value' | 'defaultValue
 
 /**
  * On iOS, writing a value back while the user types can break Japanese composition. So the native
- * input keeps its own text, and is made anew only when `text` changes by other means than typing.
+ * input keeps its own text, and is made anew when `text` changes by other means than typing.
  */
 export function Input({ text, onChangeText, style, ...props }: InputProps) {
   const colors = useColors();
-  const [native, setNative] = useState({ key: 0, initialText: text, text });
-  if (text !== native.text) setNative({ key: native.key + 1, initialText: text, text });
+  // A new theme or text size makes React Native put the initial text back, so it counts as well.
+  const look = `${colors.text} ${useWindowDimensions().fontScale}`;
+  const [native, setNative] = useState({ key: 0, initialText: text, text, look });
+  if (text !== native.text || look !== native.look) {
+    setNative({ key: native.key + 1, initialText: text, text, look });
+  }
 
   return (
     <TextInput

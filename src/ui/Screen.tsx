@@ -1,11 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space } from './theme';
 
@@ -31,18 +25,6 @@ export function Screen({ children }: { children: ReactNode }) {
         {children}
       </KeyboardAvoidingView>
     </View>
-  );
-}
-
-export function Page({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
-  return (
-    <ScrollView
-      ref={ref}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.page, layout.stack]}
-    >
-      {children}
-    </ScrollView>
   );
 }
 

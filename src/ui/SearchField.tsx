@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../text/TextProvider';
 import { Icon } from './Icon';
@@ -14,6 +15,13 @@ interface Props {
 export function SearchField({ label, query, onChange }: Props) {
   const text = useText();
   const colors = useColors();
+  // Clearing makes the input anew, and the new one has to take the keyboard over.
+  const [justCleared, setJustCleared] = useState(false);
+
+  function change(next: string) {
+    setJustCleared(next === '');
+    onChange(next);
+  }
   return (
     <View style={[layout.tightRow, styles.field, { backgroundColor: colors.track }]}>
       <Icon name="magnify" size={22} color="muted" />
@@ -22,13 +30,14 @@ export function SearchField({ label, query, onChange }: Props) {
         aria-label={label}
         placeholder={label}
         text={query}
-        onChangeText={onChange}
+        onChangeText={change}
+        autoFocus={justCleared}
         autoCapitalize="none"
         enterKeyHint="search"
         style={styles.input}
       />
       {query !== '' && (
-        <Touchable label={text.common.clear} onPress={() => onChange('')} style={styles.clear}>
+        <Touchable label={text.common.clear} onPress={() => change('')} style={styles.clear}>
           <Icon name="close-circle" size={20} color="muted" />
         </Touchable>
       )}
@@ -38,6 +47,6 @@ export function SearchField({ label, query, onChange }: Props) {
 
 const styles = StyleSheet.create({
   field: { paddingLeft: space.m, borderRadius: radius.control },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
+  input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
   clear: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { yearsBetween } from '../domain/years';
 import { useText } from '../text/TextProvider';
 import { useFieldBox } from './Field';
-import { textStyles, useColors } from './theme';
+import { useColors } from './theme';
 
 export interface YearWheelProps {
   label: string;
@@ -13,30 +13,48 @@ export interface YearWheelProps {
   onChange: (year: number | null) => void;
 }
 
-const NO_YEAR = 'none';
-
 /** A wheel on iOS, a list on Android. It starts empty: a year nobody chose would be invented. */
 export function YearWheel({ label, year, earliest, latest, onChange }: YearWheelProps) {
   const text = useText();
   const colors = useColors();
   const box = useFieldBox();
+  // The iOS wheel does not follow the phone's text size by itself.
+  const scale = Math.min(2, useWindowDimensions().fontScale);
+
   // A year from a phone whose clock ran ahead must still show as what it is.
-  const years = yearsBetween(earliest, Math.max(latest, year ?? latest)).reverse();
+  const options = [null, ...yearsBetween(earliest, Math.max(latest, year ?? latest)).reverse()];
+  const nameOf = (option: number | null) =>
+    option === null ? text.common.noYear : text.common.year(option);
+
+  function chooseAt(index: number) {
+    const option = options[index];
+    if (option !== undefined) onChange(option);
+  }
+
+  // The iOS wheel drops its label, so VoiceOver is given the frame to adjust instead.
+  const voiceOver: ViewProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: label,
+    accessibilityValue: { text: nameOf(year) },
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) =>
+      chooseAt(options.indexOf(year) + (nativeEvent.actionName === 'decrement' ? 1 : -1)),
+  };
 
   return (
-    <View style={[box, styles.frame]}>
+    <View style={[box, styles.frame]} {...(Platform.OS === 'ios' && voiceOver)}>
       <Picker
         accessibilityLabel={label}
         prompt={label}
-        selectedValue={String(year ?? NO_YEAR)}
-        onValueChange={(value) => onChange(value === NO_YEAR ? null : Number(value))}
+        selectedValue={String(year)}
+        onValueChange={(value) => chooseAt(options.map(String).indexOf(value))}
         dropdownIconColor={colors.muted}
         style={[styles.picker, { color: colors.text, backgroundColor: colors.surface }]}
-        itemStyle={[styles.wheel, { color: colors.text }]}
+        itemStyle={{ height: 132 * scale, fontSize: 19 * scale, color: colors.text }}
       >
-        <Picker.Item label={text.common.noYear} value={NO_YEAR} />
-        {years.map((option) => (
-          <Picker.Item key={option} label={text.common.year(option)} value={String(option)} />
+        {options.map((option) => (
+          <Picker.Item key={option} label={nameOf(option)} value={String(option)} />
         ))}
       </Picker>
     </View>
@@ -45,6 +63,5 @@ export function YearWheel({ label, year, earliest, latest, onChange }: YearWheel
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: 6, paddingVertical: 0, overflow: 'hidden' },
-  picker: { minHeight: 46, borderWidth: 0, fontSize: textStyles.body.fontSize },
-  wheel: { height: 132, fontSize: 19 },
+  picker: { minHeight: 46 },
 });

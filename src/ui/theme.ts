@@ -19,7 +19,7 @@ export const lightColors = {
   okTint: '#E5F1E9',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorRole = keyof Colors;
 
 export const darkColors: Colors = {

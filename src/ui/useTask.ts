@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
+import { useServices } from '../services/ServicesContext';
 
 /** Runs one task at a time, ignoring taps meanwhile, and keeps the message of one that fails. */
 export function useTask() {
+  const { logError } = useServices();
   // A ref as well as state, because a second tap can arrive before the next render.
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -16,7 +18,8 @@ export function useTask() {
     setFailure(null);
     try {
       await task();
-    } catch {
+    } catch (error) {
+      logError(error);
       setFailure(failureMessage);
     } finally {
       running.current = false;
@@ -28,5 +31,3 @@ export function useTask() {
 
   return { run, busy, percent, reportProgress, failure, fail: setFailure };
 }
-
-export type Task = ReturnType<typeof useTask>;

@@ -57,7 +57,7 @@ export async function type(label: Name, text: string) {
 }
 
 export async function chooseYear(label: string, year: number) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', String(year));
+  fireEvent(screen.UNSAFE_getByProps({ prompt: label }), 'valueChange', String(year));
   await settle();
 }
 

@@ -16,7 +16,7 @@ import {
   type,
 } from './app';
 
-const useFiguresOnly: CatalogData = {
+const withoutPartsFigures: CatalogData = {
   ...bundledCatalog,
   kinds: bundledCatalog.kinds.map((kind) => ({
     ...kind,
@@ -77,21 +77,21 @@ describe('a Panasonic refrigerator bought 12 years ago', () => {
     ).toBeVisible();
   });
 
-  test('has a card on which each bar carries its own status (check 2)', async () => {
+  test('has a card on which each bar carries its own status', async () => {
     await goBack();
     expect(card('Refrigerator')).toHaveAccessibleName(
       'Refrigerator, Panasonic, 2015, Typical replacement, Consider soon, 1 year left, Repair parts, Past, 3 years over',
     );
   });
 
-  test('is listed under the worse of its two statuses (check 2)', async () => {
+  test('is listed under the worse of its two statuses', async () => {
     await goBack();
     expect(screen.getByRole('heading', { name: 'Past, 1 item' })).toBeVisible();
   });
 });
 
-test('with a use figure only, a 12-year-old refrigerator is Consider soon (check 2)', async () => {
-  await openApp([], { bundledCatalog: useFiguresOnly });
+test('with a use figure only, a 12-year-old refrigerator is Consider soon', async () => {
+  await openApp([], { bundledCatalog: withoutPartsFigures });
   await beginAdding('Refrigerator', THIS_YEAR - 12);
   await tap('Save');
   await goBack();
@@ -100,7 +100,7 @@ test('with a use figure only, a 12-year-old refrigerator is Consider soon (check
   expect(card('Refrigerator')).toHaveTextContent(/1 year left/);
 });
 
-test('a commercial kind shows only its maker’s parts bar (check 3)', async () => {
+test('a commercial kind shows only its maker’s parts bar', async () => {
   await openApp([], { bundledCatalog: withAFictionalIceMaker });
   await beginAdding('Commercial ice machine', THIS_YEAR - 4);
   await chooseMaker('Fictional Ice Works');
@@ -122,7 +122,7 @@ test('a commercial air conditioner gets Mitsubishi Electric’s real parts perio
   expect(screen.getByText('No published figure – enter the years from your manual')).toBeVisible();
 });
 
-test('a kind with no source gets no bars (check 4)', async () => {
+test('a kind with no source gets no bars', async () => {
   await openApp();
   await beginAdding('Sofa', 2020);
   await tap('Save');
@@ -132,7 +132,7 @@ test('a kind with no source gets no bars (check 4)', async () => {
   ).toHaveLength(2);
 });
 
-test('custom parts years give a bar labelled "Your manual" (check 4)', async () => {
+test('custom parts years give a bar labelled "Your manual"', async () => {
   await openApp([anItem({ kindId: 'sofa', purchaseYear: 2024 })]);
   await tap('Enter parts years, Sofa');
   await type('Custom parts years', '7');
@@ -142,7 +142,7 @@ test('custom parts years give a bar labelled "Your manual" (check 4)', async () 
   expect(screen.getByText('Your manual')).toBeVisible();
 });
 
-test('choosing a maker moves the end year to base plus its period (check 5)', async () => {
+test('choosing a maker moves the end year to base plus its period', async () => {
   await openApp([anItem({ kindId: 'pressure-cooker', purchaseYear: 2024 })]);
   await beginEditing('Electric pressure cooker');
   await chooseMaker('Toshiba');
@@ -176,7 +176,7 @@ test('a past parts period is explained as a possibility', async () => {
 });
 
 test.each([
-  ['reopening the app (check 12)', restart],
+  ['reopening the app', restart],
   ['returning to the foreground', returnToForeground],
 ])('a year later, %s leaves one year fewer', async (_, reopen) => {
   const phone = await openApp([anItem({ purchaseYear: THIS_YEAR - 10 })]);

@@ -53,13 +53,15 @@ test('"Replaced it" needs a year', async () => {
 });
 
 describe('a replaced item', () => {
-  test('leaves the list and the plan', async () => {
+  test.each([
+    ['List', 'No items yet'],
+    ['Plan', 'Nothing to plan yet'],
+  ])('is gone from %s', async (tab, emptyTitle) => {
     await replaceIt();
     await goBack();
-    expect(screen.getByText('No items yet')).toBeVisible();
+    await openTab(tab);
 
-    await openTab('Plan');
-    expect(screen.getByText('Nothing to plan yet')).toBeVisible();
+    expect(screen.getByText(emptyTitle)).toBeVisible();
   });
 
   test('shows in the history how long it lasted', async () => {

@@ -14,7 +14,7 @@ import {
 
 const SEARCH = 'Search by name, maker or model';
 
-test('a fresh install shows an empty list with Add and Scan (check 1)', async () => {
+test('a fresh install shows an empty list with Add and Scan', async () => {
   await openApp();
 
   expect(screen.getByText('No items yet')).toBeVisible();
@@ -22,7 +22,7 @@ test('a fresh install shows an empty list with Add and Scan (check 1)', async ()
   expect(screen.getByRole('button', { name: 'Scan' })).toBeVisible();
 });
 
-test('two air conditioners are told apart by their names (check 8)', async () => {
+test('two air conditioners are told apart by their names', async () => {
   await openApp();
   for (const name of ['Living', 'Bedroom']) {
     await beginAdding('Air conditioner', 2020);

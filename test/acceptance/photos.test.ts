@@ -5,7 +5,7 @@ import { beginAdding, beginEditing, card, failNextWrite, goBack, openApp, tap } 
 
 const withPhoto = () => [anItem({ photoUri: 'photos/old.jpg' })];
 
-test('deleting an item removes it and its photo file (check 11)', async () => {
+test('deleting an item removes it and its photo file', async () => {
   const phone = await openApp(withPhoto());
   await beginEditing('Refrigerator');
   await tap('Delete');
@@ -32,6 +32,14 @@ test('a photo is saved with its item, at most 1,280 px', async () => {
   expect(await phone.itemsWithPhotoContents()).toMatchObject([
     { photoUri: 'camera picture, at most 1280 px' },
   ]);
+});
+
+test('Save waits while a photo is being prepared', async () => {
+  await openApp([], { pictures: { pick: () => new Promise(() => undefined) } });
+  await beginAdding('TV', 2020);
+  await tap('Take a photo');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 test('a photo that was never saved leaves no file', async () => {

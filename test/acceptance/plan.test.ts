@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import type { Item } from '../../src/domain/item/item';
 import { anItem } from '../builders';
-import { openApp, openItem, openTab, shownTitles, spoken, tap, tapLabelled, type } from './app';
+import {
+  card,
+  openApp,
+  openItem,
+  openTab,
+  shownTitles,
+  spoken,
+  tap,
+  tapLabelled,
+  type,
+} from './app';
 
 const household = [
   anItem({ kindId: 'gas-water-heater', purchaseYear: 2016, budgetYen: 240_000 }),
@@ -100,6 +110,14 @@ test('a budget typed as ２３万 is kept in whole yen', async () => {
   await tap('Save');
 
   expect(screen.getByText('¥230,000')).toBeVisible();
+});
+
+test('only a bar that starts before the axis gets an arrow', async () => {
+  await openPlan([anItem({ name: 'Old', purchaseYear: 2010 }), anItem({ name: 'New' })]);
+  const hasArrow = (title: string) =>
+    card(title).findAllByProps({ name: 'chevron-double-left' }).length > 0;
+
+  expect(['Old', 'New'].filter(hasArrow)).toEqual(['Old']);
 });
 
 test('an empty plan offers Add', async () => {

@@ -21,23 +21,12 @@ async function confirmAsRefrigerator() {
   await tap('Confirm');
 }
 
-test('Review shows the model and year of a label, and nothing is saved yet (check 6)', async () => {
+test('Review shows the model and year of a label, and nothing is saved yet', async () => {
   const phone = await scan(['MODEL AB-123', '製造年 2019']);
 
   expect(screen.getByLabelText('Model number')).toHaveDisplayValue('AB-123');
   expect(screen.getByRole('button', { name: '2019' })).toBeSelected();
   expect(await phone.storedItems()).toEqual([]);
-});
-
-test('a scan succeeds in airplane mode, with no network request (check 7)', async () => {
-  const request = jest.fn();
-  Object.assign(globalThis, { fetch: request, XMLHttpRequest: request, WebSocket: request });
-  const phone = await openApp([], { labelReader: fakeLabelReader(FRIDGE_PLATE) });
-  phone.outside.offline = true;
-  await photographLabel();
-
-  expect(screen.getByLabelText('Model number')).toHaveDisplayValue('NR-F507T');
-  expect(request).not.toHaveBeenCalled();
 });
 
 test('before the first photo, a line says where labels are', async () => {

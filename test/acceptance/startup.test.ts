@@ -43,10 +43,13 @@ describe('when the database fails to open', () => {
     return start(phone);
   }
 
-  test('the app says so, and Retry finds the data', async () => {
+  test('the app says so', async () => {
     await failToStart();
     expect(screen.getByText("Couldn't open your data")).toBeVisible();
+  });
 
+  test('Retry finds the data', async () => {
+    await failToStart();
     await tap('Retry');
     expect(shownTitles()).toEqual(['Refrigerator']);
   });
@@ -68,16 +71,23 @@ test('a database from a newer app is named as such, and left alone', async () =>
   expect(write).not.toHaveBeenCalled();
 });
 
-test('an unexpected error shows a recovery screen, from which Retry returns', async () => {
-  const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const bug = jest.spyOn(en.catalog, 'kind').mockImplementation(() => {
-    throw new Error('A bug');
+describe('after an unexpected error', () => {
+  beforeEach(async () => {
+    const log = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const bug = jest.spyOn(en.catalog, 'kind').mockImplementation(() => {
+      throw new Error('A bug');
+    });
+    await openApp([anItem()]);
+    bug.mockRestore();
+    log.mockRestore();
   });
-  await openApp([anItem()]);
-  expect(screen.getByText('Something went wrong')).toBeVisible();
 
-  bug.mockRestore();
-  log.mockRestore();
-  await tap('Retry');
-  expect(shownTitles()).toEqual(['Refrigerator']);
+  test('a recovery screen shows', () => {
+    expect(screen.getByText('Something went wrong')).toBeVisible();
+  });
+
+  test('Retry returns to the list', async () => {
+    await tap('Retry');
+    expect(shownTitles()).toEqual(['Refrigerator']);
+  });
 });

@@ -4,7 +4,17 @@ import type { Item } from '../../src/domain/item/item';
 import { anExport, anItem, edited } from '../builders';
 import { aPhone } from '../phone';
 import { aZip } from '../transfers';
-import { failNextWrite, goBack, openApp, openTab, restart, shownTitles, tap, type } from './app';
+import {
+  failNextWrite,
+  goBack,
+  openApp,
+  openTab,
+  restart,
+  settle,
+  shownTitles,
+  tap,
+  type,
+} from './app';
 
 const manyItems = (count: number) => Array.from({ length: count }, () => anItem());
 
@@ -23,7 +33,7 @@ async function paste(text: string, ontoItems: Item[] = []) {
 }
 
 describe('by text', () => {
-  test('three exported items are restored on an empty phone, without their photos (check 9)', async () => {
+  test('three exported items are restored on an empty phone, without their photos', async () => {
     const items = ['One', 'Two', 'Three'].map((name) =>
       anItem({ name, photoUri: `photos/${name}.jpg` }),
     );
@@ -44,7 +54,7 @@ describe('by text', () => {
     );
   });
 
-  test('"hello" is rejected, and the data is unchanged (check 10)', async () => {
+  test('"hello" is rejected, and the data is unchanged', async () => {
     const items = [anItem()];
     const phone = await paste('hello', items);
 
@@ -108,6 +118,32 @@ describe('by text', () => {
     await goBack();
 
     expect(await phone.itemsWithPhotoContents()).toEqual(items);
+  });
+
+  test('a second import does not take away the first one’s Undo', async () => {
+    const items = [anItem()];
+    const phone = await paste(anExport([anItem()]), items);
+    await tap('Replace');
+    await tap('Paste');
+    await tap('Merge');
+    await tap('Undo');
+    await tap('Undo');
+
+    expect(await phone.storedItems()).toEqual(items);
+  });
+
+  test('going back in the middle of an import does not skip its Undo', async () => {
+    const phone = await paste(anExport([anItem()]), [anItem()]);
+    let finishWriting = () => {};
+    jest
+      .spyOn(phone.database, 'executeBatch')
+      .mockReturnValueOnce(new Promise<void>((resolve) => (finishWriting = resolve)));
+    await tap('Replace');
+    await goBack();
+    finishWriting();
+    await settle();
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
   });
 
   test('a removed item’s photo is deleted only on leaving the screen', async () => {
@@ -184,6 +220,7 @@ describe('by backup file', () => {
     await tap('Save backup');
     phone.outside.fileToPick = phone.outside.savedFiles[0]?.bytes ?? null;
     await tap('Open a backup file');
+    await tap('Cancel');
     await goBack();
 
     expect(phone.scratchFiles()).toEqual([]);
@@ -191,6 +228,7 @@ describe('by backup file', () => {
 
   test.each([
     ['another app’s zip', aZip({ 'notes.txt': 'hello' }), /isn't a backup from the app/],
+    ['a zip with another items.json', aZip({ 'items.json': '[]' }), /isn't a backup from the app/],
     ['half a backup', aZip({ 'items.json': anExport(manyItems(3)) }).slice(0, 150), /damaged/],
     ['a file that is no zip', strToU8('hello'), /not a zip file/],
   ])('%s gets a clear message and changes nothing', async (_, file, message) => {

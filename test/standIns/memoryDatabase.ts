@@ -18,10 +18,10 @@ export function createMemoryDatabase({ Database: SqlJsDatabase }: SqlJsStatic): 
   }
 
   return {
-    async execute(sql, values) {
+    async execute(sql) {
       // On a phone, a write made this way would join whatever transaction is open.
       if (!/^(SELECT |PRAGMA \w+$)/.test(sql)) throw new Error('Write only through executeBatch');
-      return { rows: run(sql, values) };
+      return { rows: run(sql) };
     },
 
     async executeBatch(commands) {

@@ -25,6 +25,10 @@ test('a faulty field is left blank, so that no bar is drawn from it', () => {
   expect(check({ customUseYears: '700' }).details.customUseYears).toBeNull();
 });
 
+test('a tab becomes a space, which search relies on', () => {
+  expect(check({ note: 'one\ttwo' }).details.note).toBe('one two');
+});
+
 test('lengths count code points', () => {
   expect(check({ name: '𠮷'.repeat(40) }).problems).toEqual([]);
 });

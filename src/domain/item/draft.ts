@@ -64,8 +64,6 @@ function checkDraft(draft: Draft, schema: ReturnType<typeof detailsSchema>): Che
     customUseYears: parseYears(draft.customUseYears),
     customPartsYears: parseYears(draft.customPartsYears),
     budgetYen: parseYen(draft.budgetYen),
-    // The form has no field for it, so it must not be able to block a save.
-    replacedYear: null,
   });
   const problems = result.error ? [...new Set(problemsIn(result.error))] : [];
   const blanks = Object.entries(BLANK_DETAILS).filter(([field]) =>

@@ -4,7 +4,7 @@ import { yearsBetween } from '../years';
 
 const REMINDER_YEARS = 10;
 
-export interface Reminder {
+interface Reminder {
   date: Date;
   itemCount: number;
 }

@@ -4,7 +4,7 @@ import type { Bar } from '../timing/bar';
 export const AXIS_REACH_YEARS = 12;
 
 /** Where a bar lies on the axis, from 0 at its left end to 1 at its right. */
-export interface Span {
+interface Span {
   start: number;
   end: number;
   startsEarlier: boolean;

@@ -1,7 +1,7 @@
 import type { Figure } from '../../catalog/types';
 
 export type BarStatus = 'past' | 'soon' | 'ok';
-export type Basis = 'purchase' | 'manufacture';
+type Basis = 'purchase' | 'manufacture';
 
 export interface Bar {
   figure: Figure;

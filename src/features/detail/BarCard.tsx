@@ -59,7 +59,7 @@ export function BarCard({ item, name, bar }: Props) {
       )}
 
       <Divider />
-      {source ? <SourceLink source={source} /> : <Hint>{text.source.own}</Hint>}
+      {source ? <SourceLink source={source} /> : <Hint>{wording.sourceLabel(null)}</Hint>}
       {note && <Text variant="detail">{text.catalog.note(note)}</Text>}
     </Card>
   );

@@ -9,11 +9,14 @@ import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
-import { Footer, Page } from '../../ui/Screen';
+import { Page } from '../../ui/Page';
+import { Progress } from '../../ui/Progress';
+import { Footer } from '../../ui/Screen';
 import { showToast } from '../../ui/toasts';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { useTask } from '../../ui/useTask';
 import { detailRoute, type FocusField } from '../item/navigation';
+import { usePicture } from '../picture/usePicture';
 import { BarFields } from './BarFields';
 import { BasicFields } from './BasicFields';
 import { DeleteButton } from './DeleteButton';
@@ -22,6 +25,8 @@ import { PhotoField } from './PhotoField';
 import { RecordFields } from './RecordFields';
 import { useDraft } from './useDraft';
 import { useSectionScroll } from './useSectionScroll';
+
+const MAX_PHOTO_SIDE = 1280;
 
 interface Props {
   start: Draft;
@@ -38,6 +43,7 @@ export function ItemForm({ start, item, focus, startsUnsaved = false }: Props) {
   const task = useTask();
   const form = useDraft(start, focus);
   const [photo, setPhoto] = useState<PhotoChoice>('unchanged');
+  const picker = usePicture(MAX_PHOTO_SIDE, (picked) => setPhoto({ picked }));
   const { scrollRef, reveal, onSectionLayout } = useSectionScroll(focus);
   // The form can still be tapped while it slides away.
   const finished = useRef(false);
@@ -54,23 +60,24 @@ export function ItemForm({ start, item, focus, startsUnsaved = false }: Props) {
       return;
     }
 
-    if (item) await inventory.update(item, form.details, photo);
-    const id = item ? item.id : await inventory.add(form.details, photo);
-
-    finished.current = true;
+    if (item) {
+      await inventory.update(item, form.details, photo);
+      finish(() => router.dismissTo(detailRoute(item.id)));
+    } else {
+      const id = await inventory.add(form.details, photo);
+      finish(() => router.replace(detailRoute(id)));
+    }
     showToast(text.form.saved);
-    if (item) router.dismissTo(detailRoute(id));
-    else router.replace(detailRoute(id));
   }
 
-  function leaveDeleted() {
+  function finish(leave: () => void) {
     finished.current = true;
-    router.dismissAll();
+    leave();
   }
 
   return (
     <>
-      <Page ref={scrollRef}>
+      <Page scrollRef={scrollRef}>
         <Card onLayout={(event) => onSectionLayout('basics', event)}>
           <BasicFields form={form} />
         </Card>
@@ -81,16 +88,26 @@ export function ItemForm({ start, item, focus, startsUnsaved = false }: Props) {
           <NamingFields form={form} />
         </Card>
         <Card>
-          <PhotoField storedPhoto={item?.photoUri ?? null} choice={photo} onChange={setPhoto} />
+          <PhotoField
+            storedPhoto={item?.photoUri ?? null}
+            choice={photo}
+            picker={picker}
+            onRemove={() => setPhoto('removed')}
+          />
         </Card>
         <Card onLayout={(event) => onSectionLayout('records', event)}>
           <RecordFields form={form} />
         </Card>
-        {item && <DeleteButton item={item} onDeleted={leaveDeleted} />}
+        {item && <DeleteButton item={item} onDeleted={() => finish(() => router.dismissAll())} />}
       </Page>
       <Footer>
         <Notice message={task.failure} />
-        <Button label={text.common.save} onPress={() => task.run(text.form.saveFailed, save)} />
+        {picker.busy && <Progress label={text.picture.preparing} />}
+        <Button
+          label={text.common.save}
+          disabled={picker.busy}
+          onPress={() => task.run(text.form.saveFailed, save)}
+        />
       </Footer>
     </>
   );

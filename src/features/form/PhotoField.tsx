@@ -5,28 +5,27 @@ import { useText } from '../../text/TextProvider';
 import { TextButton } from '../../ui/Button';
 import { Hint } from '../../ui/Text';
 import { WidePicture } from '../picture/Picture';
-import { PictureButtons } from '../picture/PictureButtons';
-import { usePicture } from '../picture/usePicture';
-
-const MAX_PHOTO_SIDE = 1280;
+import { PictureButtons, PictureProblem } from '../picture/PictureButtons';
+import type { PicturePicker } from '../picture/usePicture';
 
 interface Props {
   storedPhoto: string | null;
   choice: PhotoChoice;
-  onChange: (choice: PhotoChoice) => void;
+  picker: PicturePicker;
+  onRemove: () => void;
 }
 
-export function PhotoField({ storedPhoto, choice, onChange }: Props) {
+export function PhotoField({ storedPhoto, choice, picker, onRemove }: Props) {
   const text = useText();
-  const picker = usePicture(MAX_PHOTO_SIDE, (picked) => onChange({ picked }));
   const shown = pictureToShow(choice, storedPhoto);
 
   return (
     <>
       <Hint>{text.fields.photoUri}</Hint>
       {shown && <WidePicture path={shown} label={text.fields.photoUri} />}
+      <PictureProblem picker={picker} />
       <PictureButtons picker={picker} cameraLook="secondary" />
-      {shown && <TextButton label={text.form.removePhoto} onPress={() => onChange('removed')} />}
+      {shown && <TextButton label={text.form.removePhoto} onPress={onRemove} />}
     </>
   );
 }

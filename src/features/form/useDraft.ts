@@ -13,7 +13,14 @@ export function useDraft(start: Draft, focus: TypedField | undefined) {
   // Half-typed text is not an error, so errors wait for the first try at saving.
   const [errorsShown, setErrorsShown] = useState(false);
 
-  const check = useMemo(() => draftChecker(kindIds, currentYear), [kindIds, currentYear]);
+  // An item from a phone whose clock ran ahead must stay editable.
+  const latestYear = Math.max(
+    currentYear,
+    start.purchaseYear ?? 0,
+    start.mfgYear ?? 0,
+    start.replacedYear ?? 0,
+  );
+  const check = useMemo(() => draftChecker(kindIds, latestYear), [kindIds, latestYear]);
   const { details, problems } = check(draft);
 
   const change = (changed: Partial<Draft>) => setDraft((current) => ({ ...current, ...changed }));

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { ageIn, type Item } from '../../domain/item/item';
+import { firstYearOfUse, type Item } from '../../domain/item/item';
 import { useCurrentYear, useInventory } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Field } from '../../ui/Field';
-import { Footer, Page } from '../../ui/Screen';
+import { Page } from '../../ui/Page';
+import { Footer } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
@@ -17,7 +18,7 @@ export function ReplaceSheet({ item, onClose }: { item: Item; onClose: () => voi
   const currentYear = useCurrentYear();
   const task = useTask();
   const [year, setYear] = useState<number | null>(null);
-  const earliest = currentYear - ageIn(currentYear, item);
+  const earliest = Math.min(currentYear, firstYearOfUse(item) ?? currentYear);
   const likely = [currentYear, currentYear - 1].filter((candidate) => candidate >= earliest);
 
   const moveToHistory = () =>

@@ -22,9 +22,9 @@ export const usePlaceFilter = () => useProvided(PlaceFilterContext);
 export function PlaceFilterProvider({ children }: { children: ReactNode }) {
   const itemsInUse = useItemsInUse();
   const places = useMemo(() => placesOf(itemsInUse.map(({ item }) => item)), [itemsInUse]);
-  const [chosen, choose] = useState<string | null>(null);
+  const [place, choose] = useState<string | null>(null);
   // A place disappears with its last item, and must not go on hiding the rest.
-  const place = chosen !== null && places.includes(chosen) ? chosen : null;
+  if (place !== null && !places.includes(place)) choose(null);
   return <PlaceFilterContext value={{ places, place, choose }}>{children}</PlaceFilterContext>;
 }
 

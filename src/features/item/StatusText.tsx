@@ -9,9 +9,9 @@ import { STATUS_LOOKS } from './looks';
 export function StatusText({ status, label }: { status: ItemStatus; label: string }) {
   const { icon, ink } = STATUS_LOOKS[status];
   return (
-    <View style={layout.tightRow}>
+    <View style={[layout.tightRow, layout.shrink]}>
       <Icon name={icon} size={16} color={ink} />
-      <Text variant="detailStrong" color={ink}>
+      <Text variant="detailStrong" color={ink} style={layout.shrink}>
         {label}
       </Text>
     </View>

@@ -42,6 +42,12 @@ export function createWording(text: Dictionary, catalog: Catalog) {
     return isEarliest ? text.bar.earliest(bar.endYear) : text.bar.around(bar.endYear);
   }
 
+  /** When the item's planning bar ends. */
+  function due({ use, parts }: Timed): string {
+    if (use) return end(use, 'use');
+    return parts ? end(parts, 'parts') : text.status.noData;
+  }
+
   function remaining(bar: Bar): string {
     if (bar.remaining === 0) return text.bar.thisYear;
     return bar.remaining > 0 ? text.bar.left(bar.remaining) : text.bar.over(-bar.remaining);
@@ -93,6 +99,7 @@ export function createWording(text: Dictionary, catalog: Catalog) {
     firstYear,
     start,
     end,
+    due,
     remaining,
     spokenBars,
     sourceLabel,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useText } from '../../text/TextProvider';
 import { TextButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Page } from '../../ui/Screen';
+import { Page } from '../../ui/Page';
 import { HistoryLink } from '../history/HistoryLink';
 
 export function EmptyList() {

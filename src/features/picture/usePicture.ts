@@ -36,3 +36,5 @@ export function usePicture(maxSide: number, onPicked: (picture: AppPath) => void
 
   return { pick, cameraDenied, busy: task.busy, failure: task.failure };
 }
+
+export type PicturePicker = ReturnType<typeof usePicture>;

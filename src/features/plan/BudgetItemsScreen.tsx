@@ -14,8 +14,9 @@ import { Text } from '../../ui/Text';
 import { layout, space } from '../../ui/theme';
 import { ItemCard, type Invitation } from '../item/ItemCard';
 import { usePlaceFilter } from '../item/PlaceFilter';
+import { useWording } from '../item/useWording';
 import { Amount } from './BudgetCard';
-import { DueYear, dueYearText } from './DueYear';
+import { DueYear } from './DueYear';
 
 /** The items due in `year`, or without a year those that the budget leaves out. */
 export function BudgetItemsScreen() {
@@ -51,8 +52,10 @@ export function BudgetItemsScreen() {
   );
 }
 
-function BudgetItemCard({ timed: { item, planning } }: { timed: Timed }) {
+function BudgetItemCard({ timed }: { timed: Timed }) {
   const text = useText();
+  const wording = useWording();
+  const { item, planning } = timed;
   const budget = item.budgetYen === null ? text.plan.noBudget : yen(item.budgetYen);
 
   function invitation(): Invitation | null {
@@ -62,9 +65,9 @@ function BudgetItemCard({ timed: { item, planning } }: { timed: Timed }) {
   }
 
   return (
-    <ItemCard item={item} spoken={[dueYearText(planning, text), budget]} invitation={invitation()}>
+    <ItemCard item={item} spoken={[wording.due(timed), budget]} invitation={invitation()}>
       <View style={layout.spread}>
-        <DueYear planning={planning} />
+        <DueYear timed={timed} />
         <Text variant="bodyStrong" color={item.budgetYen === null ? 'muted' : 'text'}>
           {budget}
         </Text>

@@ -1,14 +1,8 @@
-import type { Bar } from '../../domain/timing/bar';
-import type { Dictionary } from '../../text/en';
-import { useText } from '../../text/TextProvider';
+import type { Timed } from '../../domain/timing/timing';
 import { StatusText } from '../item/StatusText';
+import { useWording } from '../item/useWording';
 
-export function dueYearText(planning: Bar | null, text: Dictionary): string {
-  return planning ? text.bar.around(planning.endYear) : text.status.noData;
-}
-
-export function DueYear({ planning }: { planning: Bar | null }) {
-  return (
-    <StatusText status={planning?.status ?? 'noData'} label={dueYearText(planning, useText())} />
-  );
+export function DueYear({ timed }: { timed: Timed }) {
+  const wording = useWording();
+  return <StatusText status={timed.planning?.status ?? 'noData'} label={wording.due(timed)} />;
 }

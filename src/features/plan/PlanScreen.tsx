@@ -7,7 +7,7 @@ import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
-import { Page } from '../../ui/Screen';
+import { Page } from '../../ui/Page';
 import { layout } from '../../ui/theme';
 import { openAdd } from '../item/navigation';
 import { PlaceFilter, usePlaceFilter } from '../item/PlaceFilter';

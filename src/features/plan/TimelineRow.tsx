@@ -4,7 +4,7 @@ import { useCatalog } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Icon } from '../../ui/Icon';
 import { Hint, Text } from '../../ui/Text';
-import { layout, space, useColors, useLargeText } from '../../ui/theme';
+import { layout, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { iconOf } from '../item/looks';
 import { openDetail } from '../item/navigation';
@@ -17,8 +17,7 @@ export function TimelineRow({ timed }: { timed: Timed }) {
   const wording = useWording();
   const catalog = useCatalog();
   const colors = useColors();
-  const largeText = useLargeText();
-  const { item, planning } = timed;
+  const { item } = timed;
   const title = wording.title(item);
   const spoken = [title, item.place ?? [], wording.spokenBars(timed, wording.end)].flat();
 
@@ -29,14 +28,17 @@ export function TimelineRow({ timed }: { timed: Timed }) {
         onPress={() => openDetail(item)}
         style={styles.row}
       >
-        <View style={layout.tightRow}>
-          <Icon name={iconOf(catalog.kind(item.kindId))} size={20} color="text" />
-          <Text style={layout.fill}>
-            {title} <Hint>{item.place}</Hint>
-          </Text>
-          {!largeText && <DueYear planning={planning} />}
+        <View style={layout.spread}>
+          <View style={[layout.tightRow, layout.shrink]}>
+            <Icon name={iconOf(catalog.kind(item.kindId))} size={20} color="text" />
+            <Text style={layout.shrink}>
+              {title} <Hint>{item.place}</Hint>
+            </Text>
+          </View>
+          <View style={styles.due}>
+            <DueYear timed={timed} />
+          </View>
         </View>
-        {largeText && <DueYear planning={planning} />}
         <View style={styles.bars}>
           {BAR_NAMES.map(
             (name) => timed[name] && <TimelineBar key={name} name={name} bar={timed[name]} />,
@@ -51,6 +53,7 @@ export function TimelineRow({ timed }: { timed: Timed }) {
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: space.l },
   row: { paddingTop: space.xs },
+  due: { marginLeft: 'auto', flexShrink: 1 },
   bars: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.m },
   thisYear: { position: 'absolute', top: 0, bottom: 0, left: '50%', width: 1 },
 });

@@ -1,8 +1,9 @@
 import { useText } from '../../text/TextProvider';
 import { EmptyState } from '../../ui/EmptyState';
+import { Page } from '../../ui/Page';
 import { Progress } from '../../ui/Progress';
-import { Footer, Page } from '../../ui/Screen';
-import { PictureButtons } from '../picture/PictureButtons';
+import { Footer } from '../../ui/Screen';
+import { PictureButtons, PictureProblem } from '../picture/PictureButtons';
 import { PrivacyLine } from './PrivacyLine';
 import { Review, type ConfirmedLabel } from './Review';
 import type { useScan } from './useScan';
@@ -33,6 +34,7 @@ export function ScanFlow({
   return (
     <>
       <Page>
+        <PictureProblem picker={picker} />
         <EmptyState icon="line-scan" title={text.scan.introTitle} hint={text.scan.whereToLook} />
         <PrivacyLine />
       </Page>

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { useCatalog } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Card, RowsCard } from '../../ui/Card';
+import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
-import { Page } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { ReminderCard } from '../reminder/ReminderCard';
 

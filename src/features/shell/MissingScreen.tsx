@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Page } from '../../ui/Screen';
+import { Page } from '../../ui/Page';
 
 export function MissingScreen() {
   const { trouble } = useText();

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { useText } from '../../text/TextProvider';
 import { useColors } from '../../ui/theme';
@@ -14,6 +15,7 @@ const TOAST_OFFSET = 132;
 export function RootLayout() {
   const text = useText();
   const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <StatusBar style="auto" />
@@ -35,7 +37,14 @@ export function RootLayout() {
         </PlaceFilterProvider>
         <ReminderScheduler />
       </Startup>
-      <Toaster position="bottom-center" offset={TOAST_OFFSET} invert />
+      {/* The full-window overlay would shut VoiceOver out of the app while a toast shows. */}
+      <Toaster
+        position="bottom-center"
+        offset={TOAST_OFFSET + bottom}
+        fullWindowOverlay={false}
+        visibleToasts={1}
+        invert
+      />
     </ThemeProvider>
   );
 }

@@ -18,9 +18,10 @@ export function Startup({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (state !== 'opening') return;
-    openInventory(services).then(setState, (error) =>
-      setState(error instanceof NewerDataError ? 'newer' : 'unreadable'),
-    );
+    openInventory(services).then(setState, (error) => {
+      services.logError(error);
+      setState(error instanceof NewerDataError ? 'newer' : 'unreadable');
+    });
   }, [services, state]);
 
   const retry = () => setState('opening');

@@ -1,11 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../text/TextProvider';
 import { Icon, type IconName } from '../../ui/Icon';
 import { textStyles, useColors } from '../../ui/theme';
 
-// Taller than the default, to fit labels that can be read without glasses.
-const TAB_BAR_HEIGHT = 58;
+const HEIGHT_WITHOUT_LABEL = 40;
 
 function tabOptions(label: string, icon: IconName, title = label) {
   return {
@@ -23,6 +23,9 @@ export function TabsLayout() {
   const text = useText();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // iOS keeps tab labels at one size, and enlarges them on a long press.
+  const labelHeight = textStyles.caption.lineHeight * (Platform.OS === 'ios' ? 1 : fontScale);
   return (
     <Tabs
       screenOptions={{
@@ -34,7 +37,7 @@ export function TabsLayout() {
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: textStyles.caption,
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + bottom,
+          height: HEIGHT_WITHOUT_LABEL + labelHeight + bottom,
           backgroundColor: colors.surface,
           borderTopWidth: 0,
         },

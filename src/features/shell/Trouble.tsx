@@ -2,7 +2,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Page } from '../../ui/Screen';
+import { Page } from '../../ui/Page';
 import { layout, useColors } from '../../ui/theme';
 
 interface Props {

@@ -16,7 +16,7 @@ interface Props {
 
 /** Makes a file, and saves it to a folder of the user's or shares it. */
 export function FileButtons({ type, write, onSaved }: Props) {
-  const { documents, files, now, newId } = useServices();
+  const { documents, files, now, newId, logError } = useServices();
   const { transfer } = useText();
   const task = useTask();
 
@@ -28,7 +28,8 @@ export function FileButtons({ type, write, onSaved }: Props) {
     try {
       await write(file, task.reportProgress);
       if (!(await documents.saveToFolder(file))) return;
-      await onSaved?.();
+      // The file is safe by now, whether or not the date of saving can be noted.
+      await onSaved?.().catch(logError);
       showToast(transfer.fileSaved[type]);
     } finally {
       await tidyUp(files.remove(file));

@@ -7,7 +7,7 @@ import { TextField } from '../../ui/TextField';
 import type { useImport } from './useImport';
 
 export function ImportCard({ importer }: { importer: ReturnType<typeof useImport> }) {
-  const { importing } = useText();
+  const { importing, common } = useText();
   const [typed, setTyped] = useState('');
 
   return (
@@ -35,7 +35,12 @@ export function ImportCard({ importer }: { importer: ReturnType<typeof useImport
         text={typed}
         onChangeText={setTyped}
       />
-      {typed !== '' && <Button label={importing.check} onPress={() => importer.checkText(typed)} />}
+      {typed !== '' && (
+        <ButtonRow>
+          <Button label={common.clear} look="secondary" onPress={() => setTyped('')} />
+          <Button label={importing.check} onPress={() => importer.checkText(typed)} />
+        </ButtonRow>
+      )}
     </Card>
   );
 }

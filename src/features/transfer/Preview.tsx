@@ -4,7 +4,7 @@ import { useText } from '../../text/TextProvider';
 import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
-import { Page } from '../../ui/Screen';
+import { Page } from '../../ui/Page';
 import { Heading, Hint, Text } from '../../ui/Text';
 import { SkippedCard } from './SkippedCard';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function Preview({
-  preview: { itemCount, skipped, plans },
+  preview: { itemCount, skipped, plans, photos },
   busy,
   onApply,
   onCancel,
@@ -29,7 +29,7 @@ export function Preview({
   return (
     <Page>
       <Heading variant="title">{importing.summary(itemCount, photosMissing)}</Heading>
-      {photosMissing > 0 && <Hint>{importing.photosHint}</Hint>}
+      {photosMissing > 0 && photos.size === 0 && <Hint>{importing.photosHint}</Hint>}
       {skipped.length > 0 && <SkippedCard skipped={skipped} />}
 
       {itemCount === 0 ? (

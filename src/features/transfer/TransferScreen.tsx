@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useItems } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Notice } from '../../ui/Notice';
+import { Page } from '../../ui/Page';
 import { Progress } from '../../ui/Progress';
-import { Footer, Page, Screen } from '../../ui/Screen';
+import { Footer, Screen } from '../../ui/Screen';
 import { BackupCard, CsvCard, TextExportCard } from './ExportCards';
 import { ImportCard } from './ImportCard';
 import { ImportResultCard } from './ImportResultCard';
@@ -15,6 +17,11 @@ export function TransferScreen() {
   const hasItems = useItems().length > 0;
   const importer = useImport();
   const { preview, result, task } = importer;
+
+  // Back closes the preview. In the middle of an import it waits, or Undo would be lost unseen.
+  usePreventRemove(preview !== null, () => {
+    if (!task.busy) importer.cancel();
+  });
 
   return (
     <Screen>

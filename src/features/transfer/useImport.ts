@@ -28,23 +28,25 @@ export function useImport() {
   const task = useTask();
   const [workFolder] = useState<AppPath>(() => `scratch/${newId()}`);
   const [preview, setPreview] = useState<ImportPreview | null>(null);
-  const [result, setResult] = useState<ImportResult | null>(null);
+  // The latest first. Each can be undone in turn, so a second import keeps the first one's Undo.
+  const [results, setResults] = useState<ImportResult[]>([]);
 
   // Undo ends with the screen, and only then may the photos that an import displaced go.
   useEffect(() => {
     return () => void inventory.sweepPhotos().then(() => tidyUp(files.remove(workFolder)));
   }, [inventory, files, workFolder]);
 
-  async function showPreview(source: ImportSource) {
+  async function showPreview(source: ImportSource, explain: (reason: Rejection) => string) {
     await nextFrame();
     const outcome = await previewImport(source, inventory, files, currentYear);
     if (outcome.ok) setPreview(outcome.preview);
-    else task.fail(rejectionMessage(outcome.reason, importing));
+    else task.fail(explain(outcome.reason));
   }
 
   async function previewText(text: string, emptyMessage: string) {
+    const explain = (reason: Rejection) => `${importing.notAnExport}\n${importing.causes[reason]}`;
     if (text.trim() === '') task.fail(emptyMessage);
-    else await showPreview({ text, photos: new Map() });
+    else await showPreview({ text, photos: new Map() }, explain);
   }
 
   async function previewFile() {
@@ -59,8 +61,8 @@ export function useImport() {
       task.reportProgress,
     );
     await tidyUp(files.remove(archive));
-    if (backup.ok) await showPreview(backup);
-    else task.fail(rejectionMessage(backup.reason, importing));
+    if (backup.ok) await showPreview(backup, (reason) => fileRejection(reason, importing));
+    else task.fail(fileRejection(backup.reason, importing));
   }
 
   const confirmReplace = ({ removed, updated }: ImportPlan) =>
@@ -77,21 +79,21 @@ export function useImport() {
     if (mode === 'replace' && !(await confirmReplace(plan))) return;
 
     const { undo } = await applyImport(shown, mode, inventory, task.reportProgress);
-    setResult({ plan, undo });
+    setResults([{ plan, undo }, ...results]);
     setPreview(null);
     showToast(importing.done);
   }
 
   async function undo(done: ImportResult) {
     await done.undo();
-    setResult(null);
+    setResults(results.slice(1));
     showToast(importing.undone);
   }
 
   return {
     task,
     preview,
-    result,
+    result: results[0],
     paste: () =>
       task.run(importing.readFailed, async () =>
         previewText(await clipboard.read(), importing.emptyClipboard),
@@ -109,16 +111,19 @@ export function useImport() {
 // Checking thousands of items holds the thread, so the progress indicator is drawn first.
 const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
 
-function rejectionMessage(
+function fileRejection(
   reason: Rejection | BackupRejection,
   importing: Dictionary['importing'],
 ): string {
   switch (reason) {
-    case 'not-a-backup':
-    case 'damaged':
-    case 'backup-too-large':
-      return importing.fileRejections[reason];
+    case 'not-an-export':
+      return importing.fileRejections['not-a-backup'];
+    case 'cut-off':
+      return importing.fileRejections.damaged;
+    case 'newer-format':
+    case 'too-large':
+      return importing.causes[reason];
     default:
-      return `${importing.notAnExport}\n${importing.causes[reason]}`;
+      return importing.fileRejections[reason];
   }
 }
