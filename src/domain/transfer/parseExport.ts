@@ -3,7 +3,7 @@ import { itemSchema, problemsIn, type Problem } from '../item/itemSchema';
 import { MAX_LINE_LENGTH } from '../item/limits';
 import { EXPORT_FORMAT, EXPORT_VERSION } from './exportText';
 import { isNewer } from './isNewer';
-import { jsonObjectsIn, type JsonObjectText } from './pastedText';
+import { jsonObjectsIn, parseJson, type JsonObjectText } from './pastedText';
 
 export const MAX_EXPORT_LENGTH = 50_000_000;
 
@@ -91,14 +91,6 @@ function describeSkipped(record: unknown, [problem = 'notAnItem']: Problem[]): S
   const shortText = (value: unknown) =>
     typeof value === 'string' && value !== '' ? value.slice(0, MAX_LINE_LENGTH) : null;
   return { id: shortText(id), kindId: shortText(kindId), name: shortText(name), problem };
-}
-
-function parseJson(json: string): unknown {
-  try {
-    return JSON.parse(json);
-  } catch {
-    return null;
-  }
 }
 
 function fieldsOf(value: unknown): Record<string, unknown> {

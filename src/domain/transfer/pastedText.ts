@@ -14,6 +14,10 @@ export function jsonObjectsIn(pasted: string): JsonObjectText[] {
 }
 
 function outermostObjects(text: string): JsonObjectText[] {
+  // Most texts hold one whole object, which the JSON parser confirms far faster than a search.
+  const braced = text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1);
+  if (parseJson(braced) !== null) return [{ json: braced, isWhole: true }];
+
   const objects: JsonObjectText[] = [];
   const opening = /\{\s*"/g;
 
@@ -23,6 +27,15 @@ function outermostObjects(text: string): JsonObjectText[] {
     opening.lastIndex = end ?? text.length;
   }
   return objects;
+}
+
+/** Null if the text is not JSON. */
+export function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
 }
 
 // Mail wraps long lines. JSON writes a user's own line break as \n, so a real one is never data.
