@@ -25,7 +25,7 @@ test('a faulty field is left blank, so that no bar is drawn from it', () => {
   expect(check({ customUseYears: '700' }).details.customUseYears).toBeNull();
 });
 
-test('a tab becomes a space, which search relies on', () => {
+test('a control character becomes a space', () => {
   expect(check({ note: 'one\ttwo' }).details.note).toBe('one two');
 });
 

@@ -33,6 +33,10 @@ test('ー is a letter, so ソニー does not find パナソニック', () => {
   expect(search(index, 'ソニー')).toEqual([]);
 });
 
+test.each(['.', '(', '[a-z]', '\\', '*', '^', 'x|'])('the query %s is only text', (query) => {
+  expect(search(index, query)).toEqual([]);
+});
+
 test('every word of a search has to match', () => {
   expect(search(index, '実家 sofa')).toEqual([]);
 });

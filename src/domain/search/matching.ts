@@ -1,17 +1,22 @@
 import { DASHES } from '../item/typedText';
 
-const HIRAGANA = /[ぁ-ゖ]/g;
+const KANA = /[ぁ-ゖァ-ヶ]/g;
 const HIRAGANA_TO_KATAKANA = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+const PATTERN_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
 
-/** Removes what a search ignores: width, case, dashes, and hiragana against katakana. */
+/** Removes the width, case and dashes that a search ignores. */
 export function foldForSearch(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(DASHES, '')
-    .replace(HIRAGANA, (letter) =>
-      String.fromCharCode(letter.charCodeAt(0) + HIRAGANA_TO_KATAKANA),
-    );
+  return text.normalize('NFKC').toLowerCase().replace(DASHES, '');
+}
+
+// Letting the query match both kinds of kana is far cheaper than converting every item's text.
+function patternFor(word: string): RegExp {
+  return new RegExp(word.replace(PATTERN_SYNTAX, '\\$&').replace(KANA, eitherKana));
+}
+
+function eitherKana(letter: string): string {
+  const shift = letter < 'ァ' ? HIRAGANA_TO_KATAKANA : -HIRAGANA_TO_KATAKANA;
+  return `[${letter}${String.fromCharCode(letter.charCodeAt(0) + shift)}]`;
 }
 
 export interface Searchable<Value> {
@@ -23,7 +28,8 @@ export interface Searchable<Value> {
 export function search<Value>(entries: readonly Searchable<Value>[], query: string): Value[] {
   let found = entries;
   for (const word of foldForSearch(query).trim().split(/\s+/)) {
-    found = found.filter((entry) => entry.foldedText.includes(word));
+    const pattern = patternFor(word);
+    found = found.filter((entry) => pattern.test(entry.foldedText));
   }
   return found.map((entry) => entry.value);
 }
