@@ -43,3 +43,5 @@ export const edited = (item: Item, changes: Partial<Item>): Item => ({
 export function anExport(items: unknown[], exportedAt = NOW.toISOString()): string {
   return JSON.stringify({ format: 'item-timing-v1', exportedAt, items });
 }
+
+export const manyItems = (count: number) => Array.from({ length: count }, () => anItem());

@@ -110,3 +110,10 @@ export const shownTitles = () =>
 export function failNextWrite({ database }: Phone) {
   jest.spyOn(database, 'executeBatch').mockRejectedValueOnce(new Error('database or disk is full'));
 }
+
+export async function openTransfer(items: Item[]) {
+  const phone = await openApp(items);
+  await openTab('Settings');
+  await tap(/^Transfer/);
+  return phone;
+}
