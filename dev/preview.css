@@ -1,3 +1,14 @@
+/* As wide as a large phone. The transform keeps sheets inside that width too. */
+body {
+  max-width: 430px;
+  margin: 0 auto !important;
+  transform: translateZ(0);
+}
+
+#root {
+  flex-direction: column;
+}
+
 /* On a phone a covered screen keeps its size. At zero height, a list would mount every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
