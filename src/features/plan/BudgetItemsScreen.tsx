@@ -1,10 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { planBudget } from '../../domain/plan/budget';
-import { atPlace } from '../../domain/search/filters';
 import type { Timed } from '../../domain/timing/timing';
-import { useCurrentYear, useItemsInUse } from '../../storage/InventoryProvider';
 import { yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,22 +9,16 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { layout, space } from '../../ui/theme';
 import { ItemCard, type Invitation } from '../item/ItemCard';
-import { usePlaceFilter } from '../item/PlaceFilter';
 import { useWording } from '../item/useWording';
 import { Amount } from './BudgetCard';
 import { DueYear } from './DueYear';
+import { usePlan } from './usePlan';
 
 /** The items due in `year`, or without a year those that the budget leaves out. */
 export function BudgetItemsScreen() {
   const { plan } = useText();
   const { year } = useLocalSearchParams<{ year?: string }>();
-  const { place } = usePlaceFilter();
-  const currentYear = useCurrentYear();
-  const itemsInUse = useItemsInUse();
-  const budget = useMemo(
-    () => planBudget(atPlace(itemsInUse, place), currentYear),
-    [itemsInUse, place, currentYear],
-  );
+  const { budget } = usePlan();
   const due = budget.years.find((candidate) => candidate.year === Number(year));
 
   return (

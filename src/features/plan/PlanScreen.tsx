@@ -1,8 +1,4 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
-import { planBudget } from '../../domain/plan/budget';
-import { atPlace } from '../../domain/search/filters';
-import { useCurrentYear, useItemsInUse } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -10,18 +6,15 @@ import { List } from '../../ui/List';
 import { Page } from '../../ui/Page';
 import { layout } from '../../ui/theme';
 import { openAdd } from '../item/navigation';
-import { PlaceFilter, usePlaceFilter } from '../item/PlaceFilter';
+import { PlaceFilter } from '../item/PlaceFilter';
 import { BudgetCard } from './BudgetCard';
 import { TimelineFoot, TimelineHead } from './TimelineFrame';
 import { TimelineRow } from './TimelineRow';
+import { usePlan } from './usePlan';
 
 export function PlanScreen() {
   const text = useText();
-  const currentYear = useCurrentYear();
-  const itemsInUse = useItemsInUse();
-  const { place } = usePlaceFilter();
-  const items = useMemo(() => atPlace(itemsInUse, place), [itemsInUse, place]);
-  const budget = useMemo(() => planBudget(items, currentYear), [items, currentYear]);
+  const { items, budget } = usePlan();
 
   if (items.length === 0) {
     return (
