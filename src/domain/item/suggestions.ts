@@ -14,7 +14,7 @@ export function placesOf(items: readonly Item[]): string[] {
 /** The years already typed for items of the same kind and maker. */
 export function yearsTypedBefore(
   items: readonly Item[],
-  { kindId, makerId, makerFree }: ItemDetails,
+  { kindId, makerId, makerFree }: Pick<ItemDetails, 'kindId' | 'makerId' | 'makerFree'>,
   field: CustomYearsField,
 ): number[] {
   const years = items

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { firstYearOfUse } from '../../domain/item/item';
 import { yearsTypedBefore, type CustomYearsField } from '../../domain/item/suggestions';
@@ -39,7 +40,12 @@ export function BarFields({ form }: { form: Form }) {
 function CustomYears({ form, field }: { form: Form; field: CustomYearsField }) {
   const text = useText();
   const items = useItems();
-  const offers = form.draft[field] === '' ? yearsTypedBefore(items, form.details, field) : [];
+  const { kindId, makerId, makerFree } = form.details;
+  const typedBefore = useMemo(
+    () => yearsTypedBefore(items, { kindId, makerId, makerFree }, field),
+    [items, kindId, makerId, makerFree, field],
+  );
+  const offers = form.draft[field] === '' ? typedBefore : [];
 
   return (
     <>
