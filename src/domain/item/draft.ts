@@ -52,8 +52,8 @@ interface CheckedDraft {
 }
 
 /** Builds the schema once, because the form checks its draft at every keystroke. */
-export function draftChecker(kindIds: ReadonlySet<string>, currentYear: number) {
-  const schema = detailsSchema(kindIds, currentYear);
+export function draftChecker(kindIds: ReadonlySet<string>, latestYear: number) {
+  const schema = detailsSchema(kindIds, latestYear);
   return (draft: Draft) => checkDraft(draft, schema);
 }
 
@@ -70,11 +70,7 @@ function checkDraft(draft: Draft, schema: ReturnType<typeof detailsSchema>): Che
     problems.some((problem) => problem === field),
   );
   return {
-    details: {
-      ...(result.value as ItemDetails),
-      ...Object.fromEntries(blanks),
-      replacedYear: draft.replacedYear,
-    },
+    details: { ...(result.value as ItemDetails), ...Object.fromEntries(blanks) },
     problems,
   };
 }
