@@ -36,6 +36,11 @@ export function planImport(
   const removed = mode === 'replace' ? absentFrom(incoming, phone.items) : [];
   const plan: ImportPlan = { added: [], updated: [], removed, photosMissing: 0 };
 
+  function wins(theirs: Item, own: Item): boolean {
+    if (mode === 'merge') return isNewer(theirs, own);
+    return existingPhoto(theirs, incoming) !== null || differs(theirs, own);
+  }
+
   for (const theirs of incoming.items) {
     const own = ownById.get(theirs.id);
     const ownPhoto = own ? existingPhoto(own, phone) : null;
@@ -43,7 +48,7 @@ export function planImport(
 
     if (!own) {
       plan.added.push({ item: { ...theirs, photoUri: null }, incomingPhoto });
-    } else if (mode === 'merge' ? isNewer(theirs, own) : incomingPhoto || differs(theirs, own)) {
+    } else if (wins(theirs, own)) {
       plan.updated.push({ item: { ...theirs, photoUri: own.photoUri }, incomingPhoto });
     } else if (!ownPhoto && incomingPhoto) {
       plan.updated.push({ item: own, incomingPhoto });
