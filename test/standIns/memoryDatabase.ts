@@ -2,8 +2,11 @@ import type { SqlJsStatic } from 'sql.js';
 import type { Database, SqlValue } from '../../src/services/types';
 
 /** Real SQLite in memory, as strict as op-sqlite is on a phone. */
-export function createMemoryDatabase({ Database: SqlJsDatabase }: SqlJsStatic): Database {
-  const sqlite = new SqlJsDatabase();
+export function createMemoryDatabase(
+  { Database: SqlJsDatabase }: SqlJsStatic,
+  file?: Uint8Array,
+): Database {
+  const sqlite = new SqlJsDatabase(file);
 
   function run(sql: string, values: SqlValue[] = []): unknown[] {
     if (!values.every(isBindable)) throw new Error('Bind only strings, numbers and null');
