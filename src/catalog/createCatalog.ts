@@ -3,8 +3,10 @@ import type { CatalogData, Figure, Kind, Maker, Note, Source } from './types';
 /** What is published about one kind. */
 export interface KindFigures {
   use: Figure | null;
+  useFromManufacture: boolean;
   defaultParts: Figure | null;
-  partsByMaker: ReadonlyMap<string, Figure>;
+  /** The maker's own period for an item of that year. */
+  makerParts: (makerId: string | null, year: number) => Figure | null;
 }
 
 export interface Catalog {
@@ -30,16 +32,21 @@ export function createCatalog(data: CatalogData): Catalog {
   }
 
   function figuresOf(kind: Kind): KindFigures {
-    const periods = data.makerPartsPeriods.filter((period) => period.kindId === kind.id);
+    const periodsLatestFirst = data.makerPartsPeriods
+      .filter((period) => period.kindId === kind.id)
+      .map(({ makerId, madeFrom, partsYears, sourceId, note }) => ({
+        makerId,
+        madeFrom: madeFrom ?? 0,
+        figure: cite(partsYears, sourceId, note),
+      }))
+      .sort((a, b) => b.madeFrom - a.madeFrom);
     return {
       use: cite(kind.avgUseYears, kind.avgUseSourceId, kind.avgUseNote),
+      useFromManufacture: kind.avgUseFromManufacture,
       defaultParts: cite(kind.defaultPartsYears, kind.partsSourceId, null),
-      partsByMaker: new Map(
-        periods.map(({ makerId, partsYears, sourceId, note }) => [
-          makerId,
-          { years: partsYears, source: required(sources, sourceId), note },
-        ]),
-      ),
+      makerParts: (makerId, year) =>
+        periodsLatestFirst.find((period) => period.makerId === makerId && period.madeFrom <= year)
+          ?.figure ?? null,
     };
   }
 

@@ -40,6 +40,8 @@ export interface Kind {
   avgUseYears: number | null;
   avgUseSourceId: string | null;
   avgUseNote: Note | null;
+  /** The source counts this figure from manufacture, not from purchase. */
+  avgUseFromManufacture: boolean;
   defaultPartsYears: number | null;
   partsSourceId: string | null;
   disposal: Disposal | null;
@@ -56,6 +58,8 @@ interface MakerPartsPeriod {
   makerId: string;
   kindId: string;
   partsYears: number;
+  /** It holds for items made in or after this year; null for any year. */
+  madeFrom: number | null;
   sourceId: string;
   note: Note | null;
 }

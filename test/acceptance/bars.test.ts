@@ -33,6 +33,7 @@ const withAFictionalIceMaker: CatalogData = {
       makerId: 'fictional',
       kindId: 'ice-machine',
       partsYears: 9,
+      madeFrom: null,
       sourceId: 'fictional',
       note: null,
     },

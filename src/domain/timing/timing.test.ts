@@ -75,6 +75,29 @@ describe('an item', () => {
     expect(aTimedItem({ kindId: 'air-conditioner', ...details }).parts?.figure.years).toBe(years);
   });
 
+  test('counts a guide from manufacture where its source does', () => {
+    expect(
+      aTimedItem({ kindId: 'office-desk', mfgYear: 2012, purchaseYear: 2024 }).use?.remaining,
+    ).toBe(-5);
+  });
+
+  test('counts its own use years from purchase, whatever the kind’s source does', () => {
+    const desk = { kindId: 'office-desk', mfgYear: 2012, purchaseYear: 2024, customUseYears: 10 };
+
+    expect(aTimedItem(desk).use?.remaining).toBe(7);
+  });
+
+  test.each([
+    ['heat-pump-water-heater', 'panasonic', 2018, 10],
+    ['heat-pump-water-heater', 'panasonic', 2017, 9],
+    ['rice-cooker', 'tiger', 2008, 6],
+  ])(
+    'takes the parts period that holds for its year: %s by %s, %i',
+    (kindId, makerId, mfgYear, years) => {
+      expect(aTimedItem({ kindId, makerId, mfgYear }).parts?.figure.years).toBe(years);
+    },
+  );
+
   test('borrows no figure from a related kind', () => {
     expect(aTimedItem({ kindId: 'robot-vacuum', makerId: 'panasonic' })).toMatchObject({
       use: null,

@@ -1,6 +1,6 @@
 import type { Catalog, KindFigures } from '../../catalog/createCatalog';
 import type { Figure } from '../../catalog/types';
-import { firstYearOfUse, type Item, type ItemDetails } from '../item/item';
+import type { Item, ItemDetails } from '../item/item';
 import { createBar, type Bar, type BarStatus } from './bar';
 
 export const BAR_NAMES = ['use', 'parts'] as const;
@@ -47,22 +47,31 @@ export function timeItemsInUse(
 }
 
 function barOfUse(item: ItemDetails, figures: KindFigures, currentYear: number): Bar | null {
-  const figure = ownFigure(item.customUseYears) ?? figures.use;
-  const baseYear = firstYearOfUse(item);
-  if (figure === null || baseYear === null) return null;
-  const basis = item.purchaseYear === null ? 'manufacture' : 'purchase';
-  return createBar(figure, baseYear, basis, currentYear);
+  const own = ownFigure(item.customUseYears);
+  const figure = own ?? figures.use;
+  const start =
+    own === null && figures.useFromManufacture
+      ? (manufacture(item) ?? purchase(item))
+      : (purchase(item) ?? manufacture(item));
+  return figure && start && createBar(figure, start.year, start.basis, currentYear);
 }
 
 function barOfParts(item: ItemDetails, figures: KindFigures, currentYear: number): Bar | null {
-  const makerFigure = item.makerId === null ? null : figures.partsByMaker.get(item.makerId);
-  const figure = ownFigure(item.customPartsYears) ?? makerFigure ?? figures.defaultParts;
   // Parts periods run from the end of production, which the manufacture year approximates.
-  const baseYear = item.mfgYear ?? item.purchaseYear;
-  if (figure === null || baseYear === null) return null;
-  const basis = item.mfgYear === null ? 'purchase' : 'manufacture';
-  return createBar(figure, baseYear, basis, currentYear);
+  const start = manufacture(item) ?? purchase(item);
+  if (start === null) return null;
+  const figure =
+    ownFigure(item.customPartsYears) ??
+    figures.makerParts(item.makerId, start.year) ??
+    figures.defaultParts;
+  return figure && createBar(figure, start.year, start.basis, currentYear);
 }
+
+const manufacture = ({ mfgYear }: ItemDetails) =>
+  mfgYear === null ? null : { year: mfgYear, basis: 'manufacture' as const };
+
+const purchase = ({ purchaseYear }: ItemDetails) =>
+  purchaseYear === null ? null : { year: purchaseYear, basis: 'purchase' as const };
 
 function ownFigure(years: number | null): Figure | null {
   return years === null ? null : { years, source: null, note: null };

@@ -24,11 +24,11 @@ export function MakerPicker({ kindId, onPick }: Props) {
   const index = useMemo(() => indexByNames(catalog.makers, namesOfMaker), [catalog]);
 
   function optionFor(maker: Maker): Option {
-    const figure = kindId === null ? undefined : catalog.figures(kindId).partsByMaker.get(maker.id);
+    const figure = kindId === null ? null : catalog.figures(kindId).makerParts(maker.id, Infinity);
     return {
       id: maker.id,
       label: text.catalog.maker(maker),
-      detail: figure && text.form.hasOwnFigure(figure.years),
+      detail: figure ? text.form.hasOwnFigure(figure.years) : undefined,
     };
   }
 
