@@ -1,4 +1,6 @@
+import type { ComponentType } from 'react';
 import type { CatalogData } from '../catalog/types';
+import type { Day } from '../domain/days';
 import type { ArchiveEntry } from '../domain/transfer/backupLayout';
 
 export type Language = 'ja' | 'en';
@@ -19,12 +21,18 @@ export type AppPath = `${'documents' | 'scratch'}/${string}`;
 /** Writing and copying create the folders that they need. */
 export interface Files {
   uri: (path: AppPath) => string;
-  /** The names of a folder's files; none if the folder is missing. */
+  /** The names of what lies directly in a folder; none if the folder is missing. */
   list: (folder: AppPath) => Promise<string[]>;
   readText: (file: AppPath) => Promise<string>;
   writeText: (file: AppPath, text: string) => Promise<void>;
-  /** Rejects if `from` is missing or `to` exists. */
+  /** The file's first `maxBytes`, or all of a shorter one. */
+  readBytes: (file: AppPath, maxBytes: number) => Promise<Uint8Array>;
+  writeBytes: (file: AppPath, bytes: Uint8Array) => Promise<void>;
+  /** In bytes. */
+  size: (file: AppPath) => Promise<number>;
+  /** Both reject if the file `from` is missing or `to` exists. */
   copy: (from: AppPath, to: AppPath) => Promise<void>;
+  move: (from: AppPath, to: AppPath) => Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove: (path: AppPath) => Promise<void>;
   emptyScratch: () => Promise<void>;
@@ -39,6 +47,8 @@ export interface Pictures {
     target: AppPath,
     maxSide: number,
   ) => Promise<'picked' | 'cancelled' | 'denied'>;
+  /** Finishes a `pick` during which Android ended the app. False if no picture came of it. */
+  recover: (target: AppPath, maxSide: number) => Promise<boolean>;
 }
 
 export interface LabelReader {
@@ -51,8 +61,9 @@ export type OnProgress = (fraction: number) => void;
 
 export interface Archives {
   zip: (folder: AppPath, target: AppPath, onProgress: OnProgress) => Promise<void>;
-  /** Rejects a file that is not a whole zip. */
+  /** Rejects a file that is not a whole zip. Paths have forward slashes, and no leading `./`. */
   list: (archive: AppPath) => Promise<ArchiveEntry[]>;
+  /** Unpacks the named files and folders below `target`, at the paths that `list` gives. */
   unzip: (
     archive: AppPath,
     target: AppPath,
@@ -61,14 +72,33 @@ export interface Archives {
   ) => Promise<void>;
 }
 
-export type DocumentType = 'zip' | 'csv';
+export type DocumentType = 'zip' | 'xlsx' | 'csv' | 'pdf';
 
-/** Files outside the app. `pick` and `saveToFolder` give false when the user cancels. */
+/** Files outside the app. */
 export interface Documents {
-  pick: (target: AppPath) => Promise<boolean>;
+  /** Copies the chosen file to `target`, unless it is larger than `maxBytes`. */
+  pick: (target: AppPath, maxBytes: number) => Promise<'picked' | 'cancelled' | 'too-large'>;
+  /** False when the user cancels. */
   saveToFolder: (file: AppPath) => Promise<boolean>;
   /** Resolves alike whether the user shared the file or cancelled. */
   share: (file: AppPath, type: DocumentType) => Promise<void>;
+}
+
+/** A4 pages from HTML. */
+export interface Printer {
+  /** Resolves alike whether the user printed or cancelled. */
+  print: (html: string) => Promise<void>;
+  writePdf: (html: string, target: AppPath) => Promise<void>;
+}
+
+/** The phone's date picker is open for as long as it is mounted, and then reports one outcome. */
+export interface DayPickerProps {
+  /** The day that it opens on. */
+  day: Day;
+  earliest: Day;
+  latest: Day;
+  onPick: (day: Day) => void;
+  onCancel: () => void;
 }
 
 export interface Clipboard {
@@ -92,6 +122,8 @@ export interface Question {
 }
 
 export interface ScheduledNotification {
+  /** The same for the same reminder, from one schedule to the next. */
+  id: string;
   date: Date;
   title: string;
   body: string;
@@ -99,8 +131,11 @@ export interface ScheduledNotification {
 
 /** `channelName` is what Android's settings call these notifications. */
 export interface Notifications {
+  /** Whether this phone drops the reminders of an app that is unused for months. */
+  pausesUnusedApps: boolean;
   isAllowed: () => Promise<boolean>;
   requestPermission: (channelName: string) => Promise<boolean>;
+  /** One whose time has passed is not scheduled, but is left waiting if the phone is late with it. */
   replaceSchedule: (schedule: ScheduledNotification[], channelName: string) => Promise<void>;
 }
 
@@ -108,11 +143,15 @@ export interface Notifications {
 export interface Services {
   bundledCatalog: CatalogData;
   openDatabase: () => Promise<Database>;
+  /** Closes the database and moves its files into `folder`, so that the next open starts empty. */
+  setDatabaseAside: (folder: AppPath) => Promise<void>;
   now: () => Date;
   newId: () => string;
   language: () => Language;
   confirm: (question: Question) => Promise<boolean>;
   openPhoneSettings: () => Promise<void>;
+  /** Opens the phone's dialler. `number` holds only digits and a leading +. */
+  dial: (number: string) => Promise<void>;
   /** Notes, for a developer at the phone, the cause behind a message that the user sees. */
   logError: (error: unknown) => void;
   files: Files;
@@ -120,6 +159,8 @@ export interface Services {
   labelReader: LabelReader;
   archives: Archives;
   documents: Documents;
+  printer: Printer;
+  DayPicker: ComponentType<DayPickerProps>;
   clipboard: Clipboard;
   webPages: WebPages;
   notifications: Notifications;
