@@ -6,6 +6,7 @@ const untranspiledPackages = [
   'standard-navigation',
   'sonner-native',
   '@shopify/flash-list',
+  '@op-engineering/op-sqlite',
 ];
 
 const project = (platform) => ({
