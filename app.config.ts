@@ -1,6 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import unusedAndroidPermissions from './plugins/unusedAndroidPermissions.json';
 
+// Paste the id that `npx eas-cli init` prints. EAS cannot write it into this file.
+const EAS_PROJECT_ID = '';
+
 // Only the development build may reach the network: it loads its code from the dev server.
 const isDevelopment = process.env.APP_VARIANT === 'development';
 
@@ -34,12 +37,14 @@ const config: ExpoConfig = {
   name: IOS_TEXTS.en.CFBundleDisplayName,
   slug: 'replacement-planner',
   scheme: appId,
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: locale(IOS_TEXTS.en), ja: locale(IOS_TEXTS.ja) },
+  experiments: { typedRoutes: true },
+  extra: { eas: { projectId: EAS_PROJECT_ID || undefined } },
   ios: {
     bundleIdentifier: appId,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
@@ -60,7 +65,10 @@ const config: ExpoConfig = {
   // Plugins run in reverse order, so ours come first to have the last word.
   plugins: [
     './plugins/withPrivateAndroid',
+    './plugins/withoutIosMetrics',
     './plugins/withoutPush',
+    // Built with Xcode 27, an app without the scene life cycle ends at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1F5F5B' }],
     '@react-native-vector-icons/material-design-icons',
