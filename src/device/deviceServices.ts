@@ -1,21 +1,28 @@
-import { open } from '@op-engineering/op-sqlite';
-import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 import { bundledCatalog } from '../catalog/bundledCatalog';
-import type { Database, Language, Services } from '../services/types';
+import type { LabelReader, Language, Printer, Services } from '../services/types';
 import { archives } from './archives';
+import { clipboard } from './clipboard';
 import { confirm } from './confirm';
+import { openDatabase, setDatabaseAside } from './database';
+import { DayPicker } from './DayPicker';
 import { documents } from './documents';
 import { files } from './files';
-import { labelReader } from './labelReader';
 import { notifications } from './notifications';
 import { pictures } from './pictures';
 import { webPages } from './webPages';
 
-// Kept, so that Retry on the start screen does not open a second connection.
-let connection: Database | undefined;
+// These two load on first use, so that starting the app runs none of their code.
+const labelReader: LabelReader = {
+  read: async (imageUri) => (await import('./labelReader')).labelReader.read(imageUri),
+};
+
+const printer: Printer = {
+  print: async (html) => (await import('./printer')).printer.print(html),
+  writePdf: async (html, target) => (await import('./printer')).printer.writePdf(html, target),
+};
 
 function language(): Language {
   const preferred = getLocales().map((locale) => locale.languageCode);
@@ -24,24 +31,25 @@ function language(): Language {
 
 export const deviceServices: Services = {
   bundledCatalog,
-  openDatabase: async () => (connection ??= open({ name: 'planner.sqlite' })),
+  openDatabase,
+  setDatabaseAside,
   now: () => new Date(),
   newId: randomUUID,
   language,
   confirm,
   openPhoneSettings: () => Linking.openSettings(),
+  async dial(number) {
+    await Linking.openURL(`tel:${number}`);
+  },
   logError: (error) => console.error(error),
   files,
   pictures,
   labelReader,
   archives,
   documents,
-  clipboard: {
-    read: () => Clipboard.getStringAsync(),
-    async write(text) {
-      await Clipboard.setStringAsync(text);
-    },
-  },
+  printer,
+  DayPicker,
+  clipboard,
   webPages,
   notifications,
 };

@@ -1,22 +1,15 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { writeFile } from '../../test/nativeModules/disk';
+import { imagePicker } from '../../test/nativeModules/imagePicker';
 import { files } from './files';
 import { pictures } from './pictures';
 
-const mockPhone = { cameraAllowed: true, size: { width: 0, height: 0 } };
+const PHOTO = 'scratch/form/photo.jpg';
+
+const mockPicture = { width: 0, height: 0 };
 const mockResize = jest.fn();
-const mockLaunch = jest.fn();
-
-function mockCachedFile(name: string) {
-  const file = new File(Paths.cache, name);
-  file.write(name);
-  return { uri: file.uri };
-}
-
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: async () => ({ granted: mockPhone.cameraAllowed }),
-  launchCameraAsync: (): unknown => mockLaunch(),
-  launchImageLibraryAsync: (): unknown => mockLaunch(),
-}));
+const mockSave = jest.fn<Promise<File>, []>();
 
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -24,33 +17,37 @@ jest.mock('expo-image-manipulator', () => ({
     manipulate: () => ({
       resize: mockResize,
       release: jest.fn(),
-      renderAsync: async () => ({
-        ...mockPhone.size,
-        release: jest.fn(),
-        saveAsync: async () => mockCachedFile('re-encoded.jpg'),
-      }),
+      renderAsync: async () => ({ ...mockPicture, release: jest.fn(), saveAsync: mockSave }),
     }),
   },
 }));
 
-beforeEach(async () => {
-  await files.emptyScratch();
-  mockPhone.cameraAllowed = true;
+const pickersCopies = () => new Directory(Paths.cache, 'ImagePicker').list();
+
+beforeEach(() => {
   mockResize.mockReset();
-  mockLaunch
-    .mockReset()
-    .mockImplementation(async () => ({ assets: [mockCachedFile('original.heic')] }));
+  mockSave.mockImplementation(async () =>
+    writeFile(new File(Paths.cache, 'new.jpg'), 're-encoded'),
+  );
 });
 
 test('the picture is re-encoded', async () => {
-  await pictures.pick('library', 'scratch/a/photo.jpg', 1280);
+  await pictures.pick('library', PHOTO, 1280);
 
-  expect(await files.readText('scratch/a/photo.jpg')).toBe('re-encoded.jpg');
+  expect(await files.readText(PHOTO)).toBe('re-encoded');
 });
 
 test('the picker’s copy is deleted', async () => {
-  await pictures.pick('library', 'scratch/photo.jpg', 1280);
-  expect(new File(Paths.cache, 'original.heic').exists).toBe(false);
+  await pictures.pick('library', PHOTO, 1280);
+
+  expect(pickersCopies()).toEqual([]);
+});
+
+test('a picture that cannot be re-encoded rejects, and leaves no copy', async () => {
+  mockSave.mockRejectedValue(new Error('No space left'));
+
+  await expect(pictures.pick('camera', PHOTO, 1280)).rejects.toThrow('No space left');
+  expect(pickersCopies()).toEqual([]);
 });
 
 test.each([
@@ -58,21 +55,49 @@ test.each([
   ['a tall picture shrinks by its height', { width: 3000, height: 4000 }, [[{ height: 1280 }]]],
   ['a small picture is not enlarged', { width: 800, height: 600 }, []],
 ])('%s', async (_, size, resizes) => {
-  mockPhone.size = size;
-  await pictures.pick('library', 'scratch/photo.jpg', 1280);
+  Object.assign(mockPicture, size);
+  await pictures.pick('library', PHOTO, 1280);
 
   expect(mockResize.mock.calls).toEqual(resizes);
 });
 
-test('a denied camera is not launched', async () => {
-  mockPhone.cameraAllowed = false;
+test('a refused camera counts as denied', async () => {
+  imagePicker.cameraAllowed = false;
 
-  expect(await pictures.pick('camera', 'scratch/photo.jpg', 1280)).toBe('denied');
-  expect(mockLaunch).not.toHaveBeenCalled();
+  expect(await pictures.pick('camera', PHOTO, 1280)).toBe('denied');
+});
+
+test('refused storage, which the camera needs on Android 7 to 9, counts as denied', async () => {
+  imagePicker.storageAllowed = false;
+
+  expect(await pictures.pick('camera', PHOTO, 1280)).toBe('denied');
 });
 
 test('closing the picker counts as cancelling', async () => {
-  mockLaunch.mockResolvedValue({ canceled: true, assets: null });
+  imagePicker.userCancels = true;
 
-  expect(await pictures.pick('camera', 'scratch/photo.jpg', 1280)).toBe('cancelled');
+  expect(await pictures.pick('camera', PHOTO, 1280)).toBe('cancelled');
 });
+
+test('an ordinary start recovers no picture', async () => {
+  expect(await pictures.recover(PHOTO, 1280)).toBe(false);
+});
+
+if (Platform.OS === 'android') {
+  describe('a picture taken while Android ended the app', () => {
+    beforeEach(() => {
+      imagePicker.hasPendingPicture = true;
+    });
+
+    test('is recovered, re-encoded', async () => {
+      expect(await pictures.recover(PHOTO, 1280)).toBe(true);
+      expect(await files.readText(PHOTO)).toBe('re-encoded');
+    });
+
+    test('leaves no copy of the picker’s', async () => {
+      await pictures.recover(PHOTO, 1280);
+
+      expect(pickersCopies()).toEqual([]);
+    });
+  });
+}
