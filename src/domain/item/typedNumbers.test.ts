@@ -24,6 +24,19 @@ test.each(['23万5', '230.000', '23,5', '-5000', '20〜25万', '20 25万', '1e5'
   },
 );
 
+test.each([
+  ['約65万円', 650_000],
+  ['5万5千円くらい', 55_000],
+  ['90,390円(税込)', 90_390],
+  ['税込 ¥90,390', 90_390],
+])('the words around %s do not change its amount', (typed, yen) => {
+  expect(parseYen(typed)).toBe(yen);
+});
+
+test.each(['5千5000', '2万15千', '0,500', '2300,000'])('%s is a slip, not an amount', (typed) => {
+  expect(parseYen(typed)).toBeNaN();
+});
+
 test.each(['7.5', '７．５', '7,5', '7.5年', '7.5 years'])('%s is 7.5 years', (typed) => {
   expect(parseYears(typed)).toBe(7.5);
 });
