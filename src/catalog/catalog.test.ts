@@ -1,5 +1,7 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import { bundledCatalog } from './bundledCatalog';
+import { listWords } from './listWords';
+import { namesOfMaker, searchWordsOfMaker } from './names';
 import { KIND_GROUPS } from './types';
 
 const { kinds, makers, sources, makerPartsPeriods } = bundledCatalog;
@@ -59,6 +61,24 @@ test.each([
   ],
   ['period’s maker', idsOf(makers), makerPartsPeriods.map((period) => period.makerId)],
   ['period’s kind', idsOf(kinds), makerPartsPeriods.map((period) => period.kindId)],
+  [
+    'product line’s kind',
+    [null, ...idsOf(kinds)],
+    makers.flatMap((maker) => maker.productLines.map((line) => line.kindId)),
+  ],
+  [
+    'list word’s kind',
+    idsOf(kinds),
+    [
+      ...Object.keys({ ...listWords.shortNames, ...listWords.sorts }),
+      ...listWords.narrowings.flatMap(({ from, to }) => [from, to]),
+    ],
+  ],
+  [
+    'list word’s maker',
+    idsOf(makers),
+    [...Object.keys(listWords.makerNicknames), ...Object.entries(listWords.sisterMakers).flat()],
+  ],
   ['source’s type', ['government', 'industry', 'maker'], sources.map((source) => source.type)],
   [
     'source’s measure',
@@ -67,4 +87,33 @@ test.each([
   ],
 ])('every %s is a known one', (_, known, values) => {
   expect(notAmong(known, values)).toEqual([]);
+});
+
+test('every maker whose name is not all kana has a reading', () => {
+  const unread = makers.filter(
+    (maker) => /[^ァ-ー]/.test(maker.nameJa) && maker.readings.length === 0,
+  );
+
+  expect(idsOf(unread)).toEqual([]);
+});
+
+test('no search word of a kind is a brand', () => {
+  const brands = makers
+    .flatMap((maker) => [...namesOfMaker(maker), ...maker.productLines.map((line) => line.name)])
+    .map((brand) => brand.toLowerCase());
+  const searchWords = kinds.flatMap((kind) => kind.searchWords);
+
+  expect(searchWords.filter((word) => brands.includes(word.toLowerCase()))).toEqual([]);
+});
+
+test.each(['給湯器', '給湯機'])('%s is a word for both water heaters', (word) => {
+  const found = kinds.filter((kind) => kind.searchWords.includes(word));
+
+  expect(idsOf(found)).toEqual(['gas-water-heater', 'heat-pump-water-heater']);
+});
+
+test.each(['ひたち', '日立製作所', '白くまくん'])('%s is a search word of Hitachi', (word) => {
+  const found = makers.filter((maker) => searchWordsOfMaker(maker).includes(word));
+
+  expect(idsOf(found)).toEqual(['hitachi']);
 });

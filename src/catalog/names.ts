@@ -6,3 +6,9 @@ export const namesOfKind = (kind: Kind) => [kind.labelJa, kind.labelEn, ...kind.
 export const plainLabelJa = (kind: Kind) => kind.labelJa.replace(/（.*）/, '');
 
 export const namesOfMaker = (maker: Maker) => [maker.nameJa, maker.nameEn, ...maker.aliases];
+
+export const searchWordsOfMaker = (maker: Maker) => [
+  ...namesOfMaker(maker),
+  ...maker.readings,
+  ...maker.productLines.map((line) => line.name),
+];

@@ -35,6 +35,7 @@ export interface Kind {
   labelJa: string;
   labelEn: string;
   icon: string;
+  /** Words for the kind itself, never a brand: "iPhone" must not find every phone. */
   searchWords: string[];
   makerIds: string[];
   avgUseYears: number | null;
@@ -51,7 +52,17 @@ export interface Maker {
   id: string;
   nameJa: string;
   nameEn: string;
+  /** Other names of the company. Labels are searched for these too. */
   aliases: string[];
+  /** In hiragana, for a name in kanji or Latin letters. */
+  readings: string[];
+  productLines: ProductLine[];
+}
+
+interface ProductLine {
+  name: string;
+  /** Null for a name that the maker puts on several kinds. */
+  kindId: string | null;
 }
 
 interface MakerPartsPeriod {
