@@ -1,0 +1,119 @@
+import { EARLIEST_YEAR, MAX_BUDGET_YEN } from '../item/limits';
+import { explainFigures, type Fact, type Purpose } from './cues';
+import { findFigures } from './findFigures';
+import type { ListRow } from './listRow';
+
+/** What a heading says of the figures below it. `averages` are about no one's own things. */
+export type Topic = 'purchase' | 'manufacture' | 'plan' | 'averages';
+
+export interface Facts {
+  values: Pick<
+    ListRow,
+    | 'purchaseYear'
+    | 'purchaseApprox'
+    | 'mfgYear'
+    | 'plannedYear'
+    | 'warrantyEnd'
+    | 'pricePaidYen'
+    | 'budgetYen'
+  >;
+  all: Fact[];
+  /** Those that gave a value. The others belong in the note. */
+  used: Fact[];
+}
+
+export const MAX_YEARS_AHEAD = 50;
+
+const ARROW = /[→⇒➡]|[-=]>/;
+// エアコン3台 and ×2, whose price may be for one or for all. 2台目 is the second one.
+const SEVERAL_UNITS = /(?<!\d)[2-9][台脚個](?!目)|(?<!\d ?)×\s?[2-9](?!\d)/;
+
+/** The years and prices of one item. Where two figures could fill a field, neither does. */
+export function readFacts(text: string, topic: Topic, currentYear: number): Facts {
+  const all = explainFigures(text, findFigures(text, currentYear));
+  const having = (type: Fact['type'], purpose: Purpose) =>
+    all.filter((fact) => fact.type === type && fact.purpose === purpose);
+  const upTo = (lastYear: number, fact?: Fact) =>
+    fact && fact.value >= EARLIEST_YEAR && fact.value <= lastYear ? fact : undefined;
+
+  const unsaid = having('date', 'unsaid');
+  const future = unsaid.filter(({ value }) => value > currentYear);
+  const past = unsaid.filter((fact) => !future.includes(fact));
+  const datesOf = (purpose: Purpose) =>
+    firstFilled(having('date', purpose), topic === purpose ? past : []);
+
+  const made = upTo(currentYear, theOnly(datesOf('manufacture')));
+  const lastYearAhead = currentYear + MAX_YEARS_AHEAD;
+  const planned = upTo(lastYearAhead, theOnly(firstFilled(having('date', 'plan'), future)));
+  const warranty = upTo(
+    lastYearAhead,
+    theOnly(having('date', 'warranty').filter(({ day }) => day)),
+  );
+
+  const purchases = [...having('date', 'purchase'), ...(topic === 'purchase' ? past : [])];
+  const bought = upTo(currentYear, lastOfHistory(purchases, text) ?? theOnly(datesOf('purchase')));
+  const hasDates = all.some((fact) => fact.type === 'date');
+  const bareAges = topic === 'purchase' && !hasDates ? having('duration', 'unsaid') : [];
+  const ages = firstFilled(having('duration', 'purchase'), bareAges).filter(
+    ({ value }) => !(currentYear - value < EARLIEST_YEAR),
+  );
+  const age = purchases.length === 0 ? theOnly(ages) : undefined;
+
+  const { paid, budget } = choosePrices(text, all, topic, bought ?? age, planned);
+  return {
+    values: {
+      purchaseYear: age ? currentYear - age.value : (bought?.value ?? null),
+      purchaseApprox: age !== undefined || bought?.isRough === true,
+      mfgYear: made?.value ?? null,
+      plannedYear: planned?.value ?? null,
+      warrantyEnd: warranty?.day ?? null,
+      pricePaidYen: paid?.value ?? null,
+      budgetYen: budget?.value ?? null,
+    },
+    all,
+    used: [bought, age, made, planned, warranty, paid, budget].filter((fact) => fact !== undefined),
+  };
+}
+
+function choosePrices(text: string, all: Fact[], topic: Topic, bought?: Fact, planned?: Fact) {
+  const prices = all.filter((fact) => fact.type === 'price');
+  // Beside a list price or a fee, a bare price may be the rest or the sum.
+  const isMixed = prices.some((price) => price.purpose === 'other');
+
+  function impliedPurpose(price: Fact): Purpose {
+    if (isMixed || SEVERAL_UNITS.test(text)) return 'other';
+    if (bought && planned && price.start > planned.start && planned.start > bought.start) {
+      return prices.some(({ start }) => start < planned.start) ? 'plan' : 'other';
+    }
+    if (bought) return 'purchase';
+    if (planned || topic === 'plan') return 'plan';
+    const isOfAnotherDay = all.some((fact) => fact.type === 'date' && fact.purpose === 'other');
+    return topic === 'averages' || isOfAnotherDay ? 'other' : 'purchase';
+  }
+
+  function priceFor(purpose: Purpose) {
+    const said = prices.filter((price) => price.purpose === purpose);
+    const implied = prices.filter(
+      (price) => price.purpose === 'unsaid' && impliedPurpose(price) === purpose,
+    );
+    const price = theOnly(firstFilled(said, implied));
+    return price && price.value <= MAX_BUDGET_YEN ? price : undefined;
+  }
+
+  return { paid: priceFor('purchase'), budget: priceFor('plan') };
+}
+
+/** Of 2009/04 → 2019/08, the later one is the one that is owned. */
+function lastOfHistory(dates: Fact[], text: string): Fact | undefined {
+  const [last, previous] = [...dates].sort((a, b) => b.start - a.start);
+  if (!last || !previous || last.value < previous.value) return undefined;
+  return ARROW.test(text.slice(previous.end, last.start)) ? last : undefined;
+}
+
+/** The first, if all agree. An unclear value, being NaN, does not even agree with itself. */
+function theOnly(facts: Fact[]): Fact | undefined {
+  return facts.every(({ value }) => value === facts[0]?.value) ? facts[0] : undefined;
+}
+
+const firstFilled = (preferred: Fact[], others: Fact[]) =>
+  preferred.length > 0 ? preferred : others;

@@ -1,0 +1,77 @@
+import { isHeading } from './columns';
+import type { ListRow } from './listRow';
+import type { Topic } from './readFacts';
+import type { LineReading } from './readLine';
+
+/** What a heading says of the items below it. */
+export interface Section {
+  topic: Topic;
+  place: string | null;
+  years: Pick<ListRow, 'purchaseYear' | 'purchaseApprox' | 'mfgYear' | 'plannedYear'> | null;
+}
+
+export const NO_SECTION: Section = { topic: 'purchase', place: null, years: null };
+
+// The first that fits decides: 購入日と買い替え予定 is about purchases too.
+const TOPICS: [Topic, RegExp][] = [
+  [
+    'purchase',
+    /購入(?:[日年済]|時期|履歴|した)|買った|買い?[替換]え[た済]|\b(?:bought|purchased)\b/i,
+  ],
+  [
+    'plan',
+    /予定|計画|予算|検討|候補|欲しい|ほしい|たいもの|買いたい|替えたい|買うもの|\b(?:plans?|planned|wish ?list|budget|to (?:buy|replace))\b/i,
+  ],
+  ['averages', /寿命|耐用|平均|相場|目安|\b(?:lifespans?|average)\b/i],
+  ['manufacture', /製造年|年式/],
+  [
+    'purchase',
+    /持って|所有|使用中|使用年数|現在|今ある|我が家|わが家|うちの|\b(?:owned|current|inventory)\b/i,
+  ],
+];
+// ## 夏, 【夏】, <夏> and 夏:
+const MARKED_AS_HEADING = /^\s*(?:#+ |[【[<＜〈《][^【[]{1,30}[】\]>＞〉》]\s*$)|[:：]$/;
+const LETTER_OR_DIGIT = /[\p{L}\d](?<!ー)/u;
+
+export const topicOf = (text: string) => TOPICS.find(([, pattern]) => pattern.test(text))?.[0];
+
+export const hasAYear = (row: ListRow) =>
+  (row.purchaseYear ?? row.mfgYear ?? row.plannedYear) !== null;
+
+/** A title, a group's name, a room by itself, or a rule of dashes. */
+export function isSectionHeading({ row, plain, name, facts }: LineReading): boolean {
+  if (name.head || name.brand || row.model || row.leftOut) return false;
+  if (facts.all.some(({ type }) => type === 'price')) return false;
+  if (!LETTER_OR_DIGIT.test(plain)) return true;
+
+  const hasTitleWord = name.words.some(({ term }) => term.role === 'title');
+  // 2020年に買った家電 is a heading, and 美容家電 2020年 an item.
+  if (facts.used.length > 0) return hasTitleWord && !/\s/.test(plain) && facts.used[0]?.start === 0;
+  const isOnlyAPlace = row.place !== null && row.name === null;
+  return (
+    hasTitleWord ||
+    isOnlyAPlace ||
+    MARKED_AS_HEADING.test(row.text) ||
+    (facts.all.length === 0 && (topicOf(plain) !== undefined || isHeading(plain)))
+  );
+}
+
+/** A room's heading inside a list of plans leaves them plans. */
+export function sectionUnder({ row, plain, facts }: LineReading, above: Section): Section {
+  const { purchaseYear, purchaseApprox, mfgYear, plannedYear } = row;
+  // A whole date by itself may be the day on which the note was written.
+  const isDateOfNote = facts.used.some(({ day, purpose }) => day !== null && purpose === 'unsaid');
+  return {
+    topic: plannedYear === null ? (topicOf(plain) ?? above.topic) : 'plan',
+    place: row.name === null ? row.place : null,
+    years:
+      hasAYear(row) && !isDateOfNote
+        ? { purchaseYear, purchaseApprox, mfgYear, plannedYear }
+        : null,
+  };
+}
+
+export function inSection(row: ListRow, { place, years }: Section): ListRow {
+  if (place === null && years === null) return row;
+  return { ...row, ...(hasAYear(row) ? null : years), place: row.place ?? place };
+}

@@ -1,0 +1,31 @@
+/** A stretch of a line. `end` is the first position after it. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+// NFKC would make エアコン②2015年 into エアコン22015年.
+const ALL_BUT_CIRCLED_NUMBERS = /[^①-⑳]+/g;
+
+/** One width for digits, letters and kana. Every pattern in this folder expects it. */
+export const normalise = (text: string) =>
+  text.replace(ALL_BUT_CIRCLED_NUMBERS, (run) => run.normalize('NFKC'));
+
+export const textOf = (text: string, { start, end }: Span) => text.slice(start, end);
+
+export const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
+
+export const byStart = (a: Span, b: Span) => a.start - b.start;
+
+export const spanOf = (match: RegExpExecArray): Span => ({
+  start: match.index,
+  end: match.index + match[0].length,
+});
+
+/** Puts tabs where the spans were, so that everything else keeps its position. */
+export function blankOut(text: string, spans: readonly Span[]): string {
+  return spans.reduce(
+    (rest, { start, end }) => rest.slice(0, start) + '\t'.repeat(end - start) + rest.slice(end),
+    text,
+  );
+}
