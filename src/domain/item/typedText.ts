@@ -1,13 +1,20 @@
 const FULL_WIDTH_DIGITS_AND_LETTERS = /[０-９Ａ-Ｚａ-ｚ]+/g;
-// Control characters but the line break, half of a character cut by a paste, the no-break space.
-const UNPRINTABLE = /(?!\n)[\p{Cc}\p{Cs}\u00A0]/gu;
-// After kana, ー is a letter (ルーター). Anywhere else in a model number it was meant as a hyphen.
-export const DASHES = /[-‐‑‒–—―−ー](?<![ぁ-ヺ]ー)/g;
+const OTHER_LINE_BREAKS = /\r\n?/g;
+
+const CONTROL_CHARACTER = /(?!\n)\p{Cc}/gu; // a tab, but not the line break
+const HALF_A_CHARACTER = /\p{Cs}/gu; // what a paste leaves when it cuts 𠮷 in two
+const NO_BREAK_SPACE = /\u00A0/g;
+
+const DASH = /[-‐‑‒–—―−]/; // NR–F507T
+const LONG_VOWEL_AS_DASH = /(?<![ぁ-ヺ])ー/; // NRーF507T, but not ルーター
+export const DASHES = new RegExp(`${DASH.source}|${LONG_VOWEL_AS_DASH.source}`, 'g');
 
 export function cleanText(typed: string): string {
   return typed
-    .replace(/\r\n?/g, '\n')
-    .replace(UNPRINTABLE, ' ')
+    .replace(OTHER_LINE_BREAKS, '\n')
+    .replace(CONTROL_CHARACTER, ' ')
+    .replace(HALF_A_CHARACTER, ' ')
+    .replace(NO_BREAK_SPACE, ' ')
     .replace(FULL_WIDTH_DIGITS_AND_LETTERS, (run) => run.normalize('NFKC'))
     .trim();
 }
