@@ -1,9 +1,16 @@
-import { scoreLabels } from '../test/labelScore';
+import { allLabelSets, scoreLabels } from '../test/labelScore';
 
-const { cases, plates, unread, wrong } = scoreLabels(process.argv[2]);
 const share = (count: number, total: number) =>
   `${count} of ${total} (${((100 * count) / total).toFixed(1)}%)`;
 
-console.log(`Plates read: ${share(plates.length - unread.length, plates.length)}`);
-console.log(`Wrong: ${share(wrong.length, cases.length)}`);
-for (const { id, verdicts } of new Set([...unread, ...wrong])) console.log(id, verdicts);
+const givenPaths = process.argv.slice(2);
+
+for (const path of givenPaths.length > 0 ? givenPaths : allLabelSets()) {
+  const { cases, plates, unread, wrong } = scoreLabels(path);
+  console.log(path);
+  console.log(`  Plates read: ${share(plates.length - unread.length, plates.length)}`);
+  console.log(`  Wrong: ${share(wrong.length, cases.length)}`);
+  for (const { id, verdicts } of new Set([...unread, ...wrong])) {
+    console.log(`  ${id} ${JSON.stringify(verdicts)}`);
+  }
+}

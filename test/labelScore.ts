@@ -1,21 +1,36 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { bundledCatalog } from '../src/catalog/bundledCatalog';
 import { parseLabel } from '../src/domain/label/parseLabel';
+import { onlyOne } from '../src/domain/label/patterns';
 
-type Field = 'makerId' | 'model' | 'year';
-type Verdict = 'right' | 'empty' | 'wrong';
+type Field = 'makerId' | 'model' | 'year' | 'useYears';
+type Verdict = 'right' | 'empty' | 'wrong' | 'unscored';
 
 interface LabelCase {
   id: string;
   lines: string[];
-  expected: { makerId: string | null; models: string[]; year: number | null };
+  expected: {
+    makerId: string | null;
+    models: string[];
+    year: number | null;
+    /** Missing from the sets that were not labelled with it. */
+    useYears?: number | null;
+  };
   legible: Field[];
 }
 
+const FOLDER = 'test/fixtures/labels';
 const YEAR_OF_THE_CASES = 2027;
 
+export const labelSet = (fileName: string) => `${FOLDER}/${fileName}`;
+
+export const allLabelSets = () =>
+  readdirSync(FOLDER)
+    .filter((fileName) => fileName.endsWith('.jsonl'))
+    .map(labelSet);
+
 /** Scores the parser on a file of cases, as test/fixtures/README.md describes. */
-export function scoreLabels(casesPath = 'test/fixtures/labels/cases.jsonl') {
+export function scoreLabels(casesPath: string) {
   const cases = readFileSync(casesPath, 'utf8')
     .trim()
     .split('\n')
@@ -34,11 +49,12 @@ export function scoreLabels(casesPath = 'test/fixtures/labels/cases.jsonl') {
 }
 
 function judge({ lines, expected }: LabelCase): Record<Field, Verdict> {
-  const { makerId, model, years } = parseLabel(lines, bundledCatalog.makers, YEAR_OF_THE_CASES);
+  const found = parseLabel(lines, bundledCatalog.makers, YEAR_OF_THE_CASES);
   return {
-    makerId: verdict(makerId, [expected.makerId]),
-    model: verdict(model, expected.models),
-    year: verdict(years.length === 1 ? years[0] : null, [expected.year]),
+    makerId: verdict(found.makerId, [expected.makerId]),
+    model: verdict(found.model, expected.models),
+    year: verdict(onlyOne(found.years), [expected.year]),
+    useYears: 'useYears' in expected ? verdict(found.useYears, [expected.useYears]) : 'unscored',
   };
 }
 

@@ -1,6 +1,7 @@
-import { catalog } from '../../../test/builders';
-import { findMaker } from './findMaker';
-import { tidyLines } from './plateText';
+import { catalog, THIS_YEAR } from '../../../test/builders';
+import { parseLabel } from './parseLabel';
+
+const makerOn = (lines: string[]) => parseLabel(lines, catalog.makers, THIS_YEAR).makerId;
 
 test.each([
   ['a logo names the maker', ['ＳＨＡＲＰ'], 'sharp'],
@@ -38,5 +39,5 @@ test.each([
     null,
   ],
 ])('%s', (_, lines, makerId) => {
-  expect(findMaker(tidyLines(lines), catalog.makers)).toBe(makerId);
+  expect(makerOn(lines)).toBe(makerId);
 });

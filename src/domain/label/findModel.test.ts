@@ -1,7 +1,7 @@
-import { findModel } from './findModel';
-import { tidyLines } from './plateText';
+import { catalog, THIS_YEAR } from '../../../test/builders';
+import { parseLabel } from './parseLabel';
 
-const modelOn = (lines: string[]) => findModel(tidyLines(lines));
+const modelOn = (lines: string[]) => parseLabel(lines, catalog.makers, THIS_YEAR).model;
 
 test.each([
   '型番',
@@ -69,18 +69,30 @@ test.each([
   ['two equally likely codes give none', ['GQ-1037W', 'XY-900', 'AC100V'], null],
   ['a bare code on something that is no plate gives none', ['GQ-1037W'], null],
   ['a code that another keyword claims is none', ['S/N AB-123', 'AC100V'], null],
-  ['a battery’s code is passed over', ['専用バッテリー 型番 DY-2216T', '型番 AB-123'], 'AB-123'],
-  [
-    'an accessory’s heading claims the code below it',
-    ['ACアダプター', '型番 AD-566', '型番 AB-123'],
-    'AB-123',
-  ],
-  [
-    'headings in a column get their codes in order',
-    ['バッテリ', '本体型番', 'BT-5660', 'AB-123'],
-    'AB-123',
-  ],
-  ['a word that describes the product is no accessory', ['紙パック式掃除機 型番 AB-123'], 'AB-123'],
+  ['a header row gives the cell below it', ['電源 型式', 'AC100V 115-1076'], '115-1076'],
+  ['a garbled keyword does not fill in for the value', ['型番', 'S58', 'AB-123'], 'AB-123'],
+  ['a lot is no model', ['22年製 826Z'], null],
+  ['a misread voltage is no model', ['DC1SV', '2019年製'], null],
+  ['a J read as a bracket empties the field', ['型式 BW-X100」'], null],
+  ['letters set apart belong to the model', ['型式 RUF-E2405 SAW'], 'RUF-E2405 SAW'],
+  ['an ordinary word after the model is no part of it', ['型式 AB-123 MADE IN JAPAN'], 'AB-123'],
+  ['a maker after the model is no part of it', ['型式 AB-123 SONY'], 'AB-123'],
+  ['a bullet ends what the last one said', ['●別売フィルター:XY-900 ●型番:AB-123'], 'AB-123'],
+  ['a dot can be a bullet', ['・定格 100V ・AB-123'], 'AB-123'],
+  ['a circled number is no part of the code', ['①扇風機', '②AB-123', '③AC100V'], 'AB-123'],
+  ['a ring read as O is no part of the code', ['〇扇風機', 'OAB-123', '〇AC100V'], 'AB-123'],
+  ['an O outside a list of rings stays', ['OIL', 'OTQ-4704', 'OUTPUT 50Hz'], 'OTQ-4704'],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
+});
+
+test.each([
+  '型番〈AB-123〉',
+  '型番 → AB-123',
+  '型番……AB-123',
+  '型番(本体) AB-123',
+  'Model # AB-123',
+  'Item No. AB-123',
+])('a list may give the model as %s', (line) => {
+  expect(modelOn(['XY-900', line])).toBe('AB-123');
 });

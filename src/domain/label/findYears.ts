@@ -1,89 +1,60 @@
 import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
+import { datesInCells } from './dateCells';
 import { EARLIEST_LABEL_YEAR, leadingYear } from './dates';
+import { MADE_DATE_KEYWORD } from './keywords';
 import { textsAfter } from './patterns';
-import { isSentence, looksLikePlate } from './plateText';
+import type { Label } from './plateText';
 
-const MADE_KEYWORD = anyOfIgnoringCase(
-  /(?:製造|生産)(?:年月日|年月|年度|年|時期|日)?(?:\(西暦\)|西暦)?|年式/,
-  /\b(?:mfg|mfd|manufactured?|manufacturing|production)\b\.?(?: ?(?:date|year|in|on)\b)?/,
-);
-const ABOUT_ANOTHER_DATE = anyOfIgnoringCase(
-  /目標|基準|規格|改正|JIS|IEC/, // standards and energy targets
-  /点検|期限|保証|交換/, // dates still to come
-  /発売|購入|買い?上|設置|据付|施工|発行/, // other events
-  /©|\(c\)|copyright|rights|since/,
-);
-
-const WRITTEN_YEAR = /(?:昭和|平成|令和|(?<![\w-])[SHR]|(?<!\d))(?: ?\d+ ?|元)年/g;
+const WRITTEN_YEARS = [
+  /(?:昭和|平成|令和)(?:\d+|元)年/g, // 平成25年
+  /(?<![\w-])[SHR] ?(?:\d+|元)年/g, // H25年, but not the end of JR-N40H-H 19年
+  /(?<!\d|昭和|平成|令和|(?<![\w-])[SHR] ?)\d+年/g, // 2019年 and 19年, after no era
+];
 const MADE_SUFFIX = anyOfIgnoringCase(
-  /^[\d 月日]*(?:製(?!以[降前]|から|まで|造[年番日時元者])|式)/, // not 2018年製以降, "made in or after"
-  /^ ?(?:\d ?[~〜-] ?\d\d? ?月|[上下]半?期)/, // half-years
+  /^[\d 月日]*製(?!以[降前]|から|まで|造[年番日時元者])/, // 製, 4月製造, but not 製以降
+  /^ ?式/, // 2019年式
+  /^ ?\d ?[~〜-] ?\d\d?月/, // 7-12月期
+  /^ ?[上下]半?期/, // 上期, 下半期
 );
-const YEAR_MONTH_THEN_MADE = /\b\d{4}(?:[./-]\d\d?)?(?= ?製(?:造?$|造? ))/g;
-const YEAR_MONTH_THEN_UNIT_NUMBER =
-  /(?<![\w-])(?:\d\d){1,2}\.[01]\d(?= ?[-. ] ?\d{4,}(?![\d ]*[kmMWV]))/g;
-const DATE_ALONE = anyOfIgnoringCase(
-  /^(?:\d{4}|(?:昭和|平成|令和|[SHR]) ?(?:\d\d?|元)) ?年(?: ?\d\d? ?月)?$/,
-  /^(?:\d{4}|[HR]\d\d?)[./-](?:0?[1-9]|1[0-2])(?:[./-]\d\d?)?$/,
-);
+const NUMBERS_THEN_MADE = /\b\d{4}(?:[./-]\d\d?)?(?= ?製造?(?: |$))/g; // 2019.04製
+const NUMBERS_THEN_HALF_YEAR = /\b\d{4}(?=\S? \d-\d\d?月期)/g; // 2019 1-6月期, its 年 lost
+// 15.03-012345, but not a rating such as 12.05 1200W
+const OPENING_A_SERIAL = /(?<![\w-])(?:\d\d){1,2}\.[01]\d(?= ?[-. ] ?\d{4,}(?![\d ]*[kmMWV]))/g;
 
-// Recognition turns a blurred Japanese keyword into a few Latin letters.
-const GARBLED_KEYWORD = /^[a-z :]{1,10}(?=\d{4}年)/i;
-const BARE_YEAR = /^(?:\d{4}|[SHR']\d\d?|\d\d\.[01]\d|\d\d?[./]\d{4}|[A-Z][a-z]{2}\.? \d{4})$/;
+/** The rules, the surest first. */
+export function findYears({ lines, isPlate }: Label, currentYear: number): number[] {
+  const rules = isPlate ? [statedDates, datesInCells] : [statedDates];
+  const candidates = rules.map((rule) => plausibleYears(rule(lines), currentYear));
+  return candidates.find((years) => years.length > 0) ?? [];
+}
 
-export function findYears(lines: readonly string[], currentYear: number): number[] {
-  const yearsOf = (dates: string[]) => {
-    const years = dates.flatMap((date) => leadingYear(date.trim()) ?? []);
-    return [...new Set(years)]
-      .filter((year) => year >= EARLIEST_LABEL_YEAR && year <= currentYear)
-      .sort((a, b) => a - b);
-  };
+function plausibleYears(dates: readonly string[], currentYear: number): number[] {
+  return [...new Set(dates.flatMap((date) => leadingYear(date) ?? []))]
+    .filter((year) => year >= EARLIEST_LABEL_YEAR && year <= currentYear)
+    .sort((a, b) => a - b);
+}
 
-  const stated = yearsOf(
-    lines.flatMap((line) => [
-      ...afterKeyword(line),
-      ...saidToBeMade(line),
-      ...openingASerial(line),
-    ]),
-  );
-  if (stated.length > 0 || !looksLikePlate(lines)) return stated;
-  return yearsOf([...standingAlone(lines), ...belowHeaderRow(lines)]);
+function statedDates(lines: readonly string[]): string[] {
+  return lines.flatMap((line) => [
+    ...afterKeyword(line),
+    ...saidToBeMade(line),
+    ...openingASerial(line),
+  ]);
 }
 
 /** 製造年 2019, 製造:2020年4月, Mfg Date 04/2019. */
-const afterKeyword = (line: string) =>
-  textsAfter(MADE_KEYWORD, line).filter((text) => !/^\d\d年(?:間|以上|を|が)/.test(text));
+const afterKeyword = (line: string) => textsAfter(MADE_DATE_KEYWORD, line);
 
 /** 2019年製, '19年製, 平成25年製, 2019年 7-12月期. */
 function saidToBeMade(line: string): string[] {
-  const writtenYears = [...line.matchAll(WRITTEN_YEAR)]
+  const writtenYears = WRITTEN_YEARS.flatMap((pattern) => [...line.matchAll(pattern)])
     .filter((match) => MADE_SUFFIX.test(line.slice(match.index + match[0].length)))
     .map(([year]) => year);
-  return [...writtenYears, ...(line.match(YEAR_MONTH_THEN_MADE) ?? [])];
+  const numbers = [NUMBERS_THEN_MADE, NUMBERS_THEN_HALF_YEAR].flatMap(
+    (pattern) => line.match(pattern) ?? [],
+  );
+  return [...writtenYears, ...numbers];
 }
 
 /** Gas appliances number their units as in 15.03-012345. */
-const openingASerial = (line: string) => line.match(YEAR_MONTH_THEN_UNIT_NUMBER) ?? [];
-
-/** A date on a line of its own. A bare 2019 or H25 counts only if a keyword lacks its value. */
-function standingAlone(lines: readonly string[]): string[] {
-  const dateShape = lines.some(lacksItsDate)
-    ? anyOfIgnoringCase(DATE_ALONE, BARE_YEAR)
-    : DATE_ALONE;
-  const awaitsAnotherDate = (line: string) => ABOUT_ANOTHER_DATE.test(line) && !/\d/.test(line);
-  return lines
-    .map((line) => line.replace(GARBLED_KEYWORD, ''))
-    .filter((line, index) => dateShape.test(line) && !awaitsAnotherDate(lines[index - 1] ?? ''));
-}
-
-/** A table with its keywords in one row and their values in the next. */
-function belowHeaderRow(lines: readonly string[]): string[] {
-  return lines
-    .filter((_, index) => lacksItsDate(lines[index - 1] ?? ''))
-    .flatMap((line) => line.split(' '))
-    .filter((cell) => DATE_ALONE.test(cell) || BARE_YEAR.test(cell));
-}
-
-function lacksItsDate(line: string): boolean {
-  return /製造[年日時]|年式|mf[gd]|date|year/i.test(line) && !/\d/.test(line) && !isSentence(line);
-}
+const openingASerial = (line: string) => line.match(OPENING_A_SERIAL) ?? [];

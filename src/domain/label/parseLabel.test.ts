@@ -1,20 +1,20 @@
 import { array, assert, constantFrom, oneof, property, string } from 'fast-check';
 import { catalog, THIS_YEAR } from '../../../test/builders';
-import { scoreLabels } from '../../../test/labelScore';
+import { labelSet, scoreLabels } from '../../../test/labelScore';
 import { parseLabel } from './parseLabel';
 
 const parse = (lines: string[]) => parseLabel(lines, catalog.makers, THIS_YEAR);
 
-test('at least 95% of the synthetic plates are read', () => {
-  const { plates, unread } = scoreLabels();
+describe.each(['cases.jsonl', 'sparse-cases.jsonl'])('of %s', (fileName) => {
+  const { cases, plates, unread, wrong } = scoreLabels(labelSet(fileName));
 
-  expect(unread.length / plates.length).toBeLessThanOrEqual(0.05);
-});
+  test('at least 97% of the plates are read', () => {
+    expect(unread.length / plates.length).toBeLessThanOrEqual(0.03);
+  });
 
-test('at most 1% of the synthetic cases come out wrong', () => {
-  const { cases, wrong } = scoreLabels();
-
-  expect(wrong.length / cases.length).toBeLessThanOrEqual(0.01);
+  test('at most 1% come out wrong', () => {
+    expect(wrong.length / cases.length).toBeLessThanOrEqual(0.01);
+  });
 });
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
   ['a receipt', ['領収書', 'パナソニック 型番 NR-F507T']],
   ['a request that mentions keywords', ['修理の際は型番と製造年をお知らせください', 'AB-123']],
 ])('%s gives nothing', (_, lines) => {
-  expect(parse(lines)).toEqual({ makerId: null, model: null, years: [] });
+  expect(parse(lines)).toEqual({ makerId: null, model: null, years: [], useYears: null });
 });
 
 test('no input makes the parser throw', () => {

@@ -1,59 +1,95 @@
 import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 import { foldDashes } from '../item/typedText';
+import { isSentence, unfoldHeaderRows } from './tables';
+
+export interface Label {
+  lines: readonly string[];
+  /** A value with no keyword beside it is believed only on a plate. */
+  isPlate: boolean;
+}
 
 // No plate has a longer row. The cap bounds every pattern's work on a line, so time is linear.
 const MAX_ROW_LENGTH = 300;
 
-const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕]/g;
-// Keywords are often spaced out (形 名). Only between two katakana words does a space matter.
-const SPACE_WITHIN_JAPANESE =
-  /(?<=[ぁ-ヿ一-鿿]) (?=[ぁ-ゖ一-鿿])|(?<![ァ-ー]{2})(?<=[ぁ-ヿ一-鿿]) (?=[ァ-ー])/g;
-const ONE_READ_FOR_A_HYPHEN = /(?<=[A-Z\d])一(?=[A-Z\d])/g;
+const BULLET = anyOfIgnoringCase(
+  /[●○〇◎■□◆◇▶▷►★☆•※]/,
+  /[①-⑳]/,
+  /(?<=\s)[・･](?!\s)/, // 100V ・AB-123, but not 12A・13A
+);
+const LEADING_PUNCTUATION = /^[ ・·*+>:-]+/;
+const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕─-╋]/g;
+// BW-X100」 was BW-X100J. As a stray round bracket it stays, and marks the code as misread.
+const J_READ_AS_A_BRACKET = /^([^「]*[A-Z\d])」/;
+const ONE_READ_FOR_A_HYPHEN = /(?<=[A-Z\d])一(?=[A-Z\d])/g; // NR一F507T
+
+const SPACES_WITHIN_A_CELL = [
+  /(?<=(?:^| )[一-鿿]) (?=[一-鿿](?: |$))/g, // 製 造 年
+  /(?<=昭和|平成|令和) (?=[\d元])/g, // 平成 25年
+  /(?<=(?<![\w-])[SHR]?\d{1,4}) (?=年)/g, // 2019 年, but not AB-123 年式 2019
+  /(?<=\d) (?=月)/g, // 4 月
+  /(?<=\d年) (?=\d\d?月)/g, // 2019年 4月
+];
+// A space matters only after a date, and between two katakana words.
+const SPACES_WITHIN_JAPANESE = [
+  /(?<!\d[年月])(?<=[ぁ-ヿ一-鿿]) (?=[ぁ-ゖ一-鿿])/g, // 製造 番号
+  /(?<!\d[年月]|[ァ-ー]{2})(?<=[ぁ-ヿ一-鿿]) (?=[ァ-ー])/g, // シ ャ ープ
+];
 
 const PLATE_WORDING = anyOfIgnoringCase(
-  /\d ?Hz|(?<![\w-])\d+ ?k?W\b/,
-  /[AD]C ?[\d.]+ ?V|\dV\W+[\d.]+ ?m?A\b/,
-  /定格|消費電力|ガス消費量|ガス種/,
-  /製造番号|製造No|製番|製造年|年製|年式|標準使用期間/,
-  /serial|\bS\/N\b|made in|assembled in/,
-  /[型形][番式名]|品番|\bmodel\b/,
+  /(?<![\dK])\d+ ?Hz/, // 50/60Hz, but not a cable's 8K60Hz
+  /(?<![\w-])\d+ ?k?W\b/, // 650W, but not GQ-1037W
+  /[AD]C ?[\d.]+ ?V/, // AC100V
+  /\dV\W*[\d.]+ ?(?:m?A|W)\b/, // 20V 3.25A, 100V-650W
+  /定格|消費電力|ガス消費量|ガス種/, // keywords of ratings
+  /製造番号|製造No|製番|serial|\bS\/N\b/, // of serial numbers
+  /製[造作]年|年製|年式|標準使用期間/, // of years
+  /[型形][番式名]|品番|機種名|\bmodel\b/, // of models
+  /made in|assembled in/,
 );
 
 const OTHER_PAPERWORK = anyOfIgnoringCase(
   /賞味期限|消費期限|原材料|栄養成分|保存方法|製造所固有/, // food
   /領収|レシート|小計|税込|税抜|お釣/, // receipts and price tags
   /お届け|送り状|伝票/, // parcels
-  /\bISBN/,
+  /\bISBN/, // books
 );
 
 /** Evens out what differs between plates and between readings of one plate. */
 export function tidyLines(lines: readonly string[]): string[] {
-  return lines
-    .flatMap((line) => line.split('\n'))
-    .map(tidyLine)
-    .filter((line) => line !== '');
+  const rows = restoreRingBullets(lines.flatMap((line) => line.split('\n')))
+    .map((line) => line.replace(/\s+/g, ' ').slice(0, MAX_ROW_LENGTH))
+    .flatMap((line) => line.split(BULLET))
+    .map((row) => without(SPACES_WITHIN_A_CELL, foldCharacters(row)))
+    .filter((row) => row !== '');
+  return unfoldHeaderRows(rows).map((row) => without(SPACES_WITHIN_JAPANESE, row));
 }
 
-function tidyLine(line: string): string {
-  const row = line.replace(/\s+/g, ' ').slice(0, MAX_ROW_LENGTH).normalize('NFKC');
-  return foldDashes(row)
+/** In a list of ○s, OAB-123 was ○AB-123. */
+function restoreRingBullets(lines: string[]): string[] {
+  const ringed = lines.filter((line) => /^[○〇O]/.test(line));
+  const isRingList = ringed.length >= 3 && ringed.some((line) => !line.startsWith('O'));
+  return isRingList ? lines.map((line) => line.replace(/^O/, '○')) : lines;
+}
+
+function foldCharacters(row: string): string {
+  return foldDashes(row.normalize('NFKC'))
     .replace(ONE_READ_FOR_A_HYPHEN, '-')
     .replace(/-+/g, '-')
     .replace(/[‘’`]/g, "'")
+    .replace(J_READ_AS_A_BRACKET, '$1)')
     .replace(TABLE_RULES_AND_BRACKETS, ' ')
+    .replace(LEADING_PUNCTUATION, '')
     .replace(/ +/g, ' ')
-    .replace(SPACE_WITHIN_JAPANESE, '')
     .trim();
 }
 
-/** A value with no keyword beside it is believed only on something that reads like a plate. */
-export function looksLikePlate(lines: readonly string[]): boolean {
-  return lines.some((line) => PLATE_WORDING.test(line) && !isSentence(line));
+function without(patterns: readonly RegExp[], row: string): string {
+  return patterns.reduce((text, pattern) => text.replace(pattern, ''), row);
 }
 
-/** A warning or a request may use a plate's keywords, but gives them no values. */
-export function isSentence(line: string): boolean {
-  return /[をは]|ください/.test(line);
+/** Whether the lines have a plate's ratings or keywords. */
+export function looksLikePlate(lines: readonly string[]): boolean {
+  return lines.some((line) => PLATE_WORDING.test(line) && !isSentence(line));
 }
 
 /** Food labels, receipts and parcels carry companies, codes and dates too. */
