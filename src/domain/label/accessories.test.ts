@@ -31,6 +31,7 @@ test.each([
     ['AB-123', 'ACアダプター', '型番', 'AD-566'],
     'AB-123',
   ],
+  ['a row shared with an accessory gives none', ['名称 充電台 本体', '型番 CH-100 AB-123'], null],
   ['a recycling mark is no heading', ['Li-ion', '型番 AB-123'], 'AB-123'],
   ['a row with its value is no heading', ['電池 リチウムイオン電池', '型番 AB-123'], 'AB-123'],
   ['a list of contents is no heading', ['同梱品:リモコン', '型番 AB-123'], 'AB-123'],

@@ -27,7 +27,10 @@ export const isCordless = (lines: readonly string[]) => lines.some((line) => COR
 export function withoutAccessories(lines: readonly string[]): string[] {
   const owners = ownersInOrder(lines) ?? ownersBySection(lines);
   return lines
-    .filter((_, index) => owners[index] !== 'accessory' && !continuesAList(lines, index))
+    .filter(
+      (_, index) =>
+        owners[index] !== 'accessory' && !continuesAList(lines, index) && !sharesARow(lines, index),
+    )
     .map(withoutCodesBeforeAccessory)
     .map(withoutAccessoryPhrase);
 }
@@ -90,6 +93,12 @@ const ownerOfKeyword = (line: string) =>
 
 const givesAnAccessoryCode = (line: string) =>
   textsAfter(ACCESSORY, line).flatMap(codesIn).some(hasModelShape);
+
+/** Under 充電台 本体, the row 型番 CH-100 AB-123 does not start with the product's code. */
+function sharesARow(lines: readonly string[], index: number): boolean {
+  const codes = codesIn(lines[index] ?? '').filter(hasModelShape);
+  return codes.length > 1 && isHeading(ACCESSORY, lines[index - 1] ?? '');
+}
 
 /** CH-100(充電器), CH-100 専用充電器, CH-100をお使いください. */
 function withoutCodesBeforeAccessory(line: string): string {

@@ -78,6 +78,7 @@ test.each([
   ['an ordinary word after the model is no part of it', ['型式 AB-123 MADE IN JAPAN'], 'AB-123'],
   ['a maker after the model is no part of it', ['型式 AB-123 SONY'], 'AB-123'],
   ['a bullet ends what the last one said', ['●別売フィルター:XY-900 ●型番:AB-123'], 'AB-123'],
+  ['a dotted leader is no hyphen', ['BRS----AB-123', 'AC100V'], 'AB-123'],
   ['a dot can be a bullet', ['・定格 100V ・AB-123'], 'AB-123'],
   ['a circled number is no part of the code', ['①扇風機', '②AB-123', '③AC100V'], 'AB-123'],
   ['a ring read as O is no part of the code', ['〇扇風機', 'OAB-123', '〇AC100V'], 'AB-123'],

@@ -5,15 +5,21 @@ import { parseLabel } from './parseLabel';
 
 const parse = (lines: string[]) => parseLabel(lines, catalog.makers, THIS_YEAR);
 
-describe.each(['cases.jsonl', 'sparse-cases.jsonl'])('of %s', (fileName) => {
+// The harder sets have misread letters that no rule can see, and logos on things that are no plates.
+describe.each([
+  { fileName: 'cases.jsonl', leastRead: 97, mostWrong: 1 },
+  { fileName: 'sparse-cases.jsonl', leastRead: 100, mostWrong: 0 },
+  { fileName: 'hard-cases.jsonl', leastRead: 95, mostWrong: 3 },
+  { fileName: 'held-out-cases.jsonl', leastRead: 90, mostWrong: 4 },
+])('of $fileName', ({ fileName, leastRead, mostWrong }) => {
   const { cases, plates, unread, wrong } = scoreLabels(labelSet(fileName));
 
-  test('at least 97% of the plates are read', () => {
-    expect(unread.length / plates.length).toBeLessThanOrEqual(0.03);
+  test(`at least ${leastRead}% of the plates are read`, () => {
+    expect(100 - (100 * unread.length) / plates.length).toBeGreaterThanOrEqual(leastRead);
   });
 
-  test('at most 1% come out wrong', () => {
-    expect(wrong.length / cases.length).toBeLessThanOrEqual(0.01);
+  test(`at most ${mostWrong}% come out wrong`, () => {
+    expect((100 * wrong.length) / cases.length).toBeLessThanOrEqual(mostWrong);
   });
 });
 

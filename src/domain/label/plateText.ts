@@ -20,6 +20,7 @@ const LEADING_PUNCTUATION = /^[ ・·*+>:-]+/;
 const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕─-╋]/g;
 // BW-X100」 was BW-X100J. As a stray round bracket it stays, and marks the code as misread.
 const J_READ_AS_A_BRACKET = /^([^「]*[A-Z\d])」/;
+const DOTTED_LEADER = /-{3,}/g; // No……AB-123, read as No----AB-123
 const ONE_READ_FOR_A_HYPHEN = /(?<=[A-Z\d])一(?=[A-Z\d])/g; // NR一F507T
 
 const SPACES_WITHIN_A_CELL = [
@@ -74,6 +75,7 @@ function restoreRingBullets(lines: string[]): string[] {
 function foldCharacters(row: string): string {
   return foldDashes(row.normalize('NFKC'))
     .replace(ONE_READ_FOR_A_HYPHEN, '-')
+    .replace(DOTTED_LEADER, ' ')
     .replace(/-+/g, '-')
     .replace(/[‘’`]/g, "'")
     .replace(J_READ_AS_A_BRACKET, '$1)')
