@@ -80,7 +80,10 @@ function pastYears(cell: string, field: 'purchaseYear' | 'mfgYear', currentYear:
   const { purchaseYear, purchaseApprox, mfgYear } = values;
   if (!fact || (purchaseYear ?? mfgYear) === null) return UNREAD;
   return {
-    values: purchaseYear === null ? { mfgYear } : { purchaseYear, purchaseApprox },
+    values:
+      purchaseYear === null
+        ? { mfgYear }
+        : { purchaseYear, ...(purchaseApprox && { purchaseApprox }) },
     isWhole: remarksIn(blankOut(cell, [fact])) === '',
   };
 }

@@ -22,14 +22,15 @@ const HEADINGS = [
     /^(?:(?:販売|購入)店の?)?(?:電話番号|連絡先|tel)$|^(?:shops?|store|vendor|supplier)phone/,
   ],
   ['warrantyEnd', /保証.{0,3}(?:期限|終了|満了)|^warranty(?:expir|end|until)|^expir/],
+  ['quantity', /^(?:数量|台数|個数|quantity|qty)$/],
   // These look like the headings further down, and are not.
   [
     'other',
-    /保証|寿命|耐用|平均|年数目安|目安年数|周期|サイクル|定価|相場|合計|積立|月額|年額|あたり|残り|まで|修理|電気代|発売|[購入販売]{2}(?:店|先|場所|元)|製造番号|シリアル|^(?:数量|台数|個数|容量|サイズ|色|no|id)$/,
+    /保証|寿命|耐用|平均|年数目安|目安年数|周期|サイクル|定価|相場|合計|積立|月額|年額|あたり|残り|まで|修理|電気代|発売|[購入販売]{2}(?:店|先|場所|元)|製造番号|シリアル|^(?:容量|サイズ|色|no|id)$/,
   ],
   [
     'other',
-    /warranty|life|sold|serial|total|value|msrp|quantity|vendor|supplier|retailer|purchased?from|^(?:store|shop|qty)$/,
+    /warranty|life|sold|serial|total|value|msrp|vendor|supplier|retailer|purchased?from|^(?:store|shop)$/,
   ],
   [
     'budgetYen',
@@ -63,7 +64,7 @@ const HEADINGS = [
     /^(?:メーカー?|ブランド|製造元|製造者|製造会社)|^(?:manufacturer|maker?|brand)(?:name)?$/,
   ],
   ['model', /^(?:型番|型式|型名|形名|品番)|^model(?:number|no)$/],
-  ['model', /^(?:機種名?|モデル名?|model|modelname)$/],
+  ['modelName', /^(?:機種名?|モデル名?|model|modelname)$/],
   ['place', /場所$|^(?:部屋名?|設置先|location|place|room|area)$/],
   ['kind', /^(?:種類|種別|kind)$|の種類$/],
   [
@@ -116,7 +117,9 @@ export function columnsOf(cells: readonly string[]): Column[] | null {
   });
 }
 
-export const isHeading = (cell: string) => rankOf(cell) >= 0;
+export const fieldOf = (cell: string): Field => HEADINGS[rankOf(cell)]?.[0] ?? 'unknown';
+
+export const isHeading = (cell: string) => fieldOf(cell) !== 'unknown';
 
 function rankOf(cell: string): number {
   if (cell === '' || cell.length > MAX_HEADING_LENGTH) return -1;
@@ -129,5 +132,6 @@ function rankOf(cell: string): number {
 function isPriceOfPlan(cells: readonly string[], fields: Field[], index: number): boolean {
   if (/購入|取得|purchase|paid/i.test(cells[index] ?? '')) return false;
   if (fields[index - 1] === 'plannedYear') return true;
-  return fields.includes('plannedYear') && !fields.includes('purchaseYear');
+  const looksAhead = fields.includes('plannedYear') || cells.some((cell) => /寿命|耐用/.test(cell));
+  return looksAhead && !fields.includes('purchaseYear');
 }

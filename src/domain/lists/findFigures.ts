@@ -50,7 +50,8 @@ function yearOfThreeNumbers([first = '', second = '', last = '']: string[], curr
 }
 
 /** Nothing says whether 1/2/2024 is in January or in February. */
-function unmistakableMonthAndDay([first, second]: string[]) {
+function unmistakableMonthAndDay([first, second, last]: string[]) {
+  if (Number(first) > 12 && last?.length === 4) return [second, first];
   return Number(second) > 12 || first === second ? [first, second] : [];
 }
 
@@ -136,11 +137,11 @@ const SHAPES: Shape[] = [
   },
   // 14年6月 and 14年購入 may count from 2000 or from the start of an era.
   { type: 'date', pattern: /\b\d\d?年(?:\d\d?月|(?=に?購入|頃|ごろ))/, value: unclear },
-  // 2014 or 6/2014 by itself; but not AY-2010, 2000W or 2000番.
+  // 2014 or 6/2014 by itself; but not AY-2010, 2000W or the edition in "MacBook Air (M1, 2020)".
   {
     type: 'date',
     pattern:
-      /\b(?<![A-Za-z]-|[#×])(?:\d\d?\/)?(19[5-9]\d|20[0-7]\d)(?![\w×番型回枚個時]|-[A-Za-z])/,
+      /\b(?=\d)(?<![A-Za-z]-|[#×]|(?:Pro|Air|mini|iMac|M\d|inch),? ?\(?)(?:\d\d?\/)?(19[5-9]\d|20[0-7]\d)(?![\w×番型回枚個時]|-[A-Za-z])/,
     value: firstNumber,
   },
   {
@@ -164,7 +165,7 @@ const SHAPES: Shape[] = [
   {
     type: 'price',
     pattern:
-      /\b(?<![#×-]|\d\.)([1-9]\d{0,2}(?:,\d{3}){1,2}|[1-9]\d{3,5}0|(?<![A-Za-z] )[1-9]\d\d0)(?:\.00)?(?![\w×番型回枚個時ポ-]|\.\d)/,
+      /\b(?<![#×-]|\d\.)([1-9]\d{0,2}(?:,\d{3}){1,2}|[1-9]\d{3,5}0|(?<![A-Za-z] )(?!20)[1-9]\d\d0)(?:\.00)?(?![\w×番型回枚個時ポ-]|\.\d)/,
     value: yen,
   },
 ];

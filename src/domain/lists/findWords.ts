@@ -11,8 +11,8 @@ const LETTER_OR_DIGIT = /[a-z\d]/;
 const PLURAL_ENDING = /^s(?![a-z])/;
 // The seam in iPhoneSE and MacBookPro.
 const CAMEL_CASE_SEAM = /^[a-z][A-Z]$/;
-// What makes two or three letters part of a code: the PC of PC-98, NP-PC10 and PC1200.
-const CODE_BEFORE = /[a-z\d]-$/;
+// What makes two or three letters part of a code: the PC of PC-98, NP-PC10, W40PC and PC1200.
+const CODE_BEFORE = /[a-z\d]-$|[a-z]\d+$/;
 const CODE_AFTER = /^(?:-[a-z]*\d|\d{3})/;
 const SAME_KANA_SEAM = /^(?:[ァ-ヺー]{2}|[ぁ-ゖ](?![のはがとをも])[ぁ-ゖ])$/;
 
@@ -55,7 +55,7 @@ function isInsideLatinWord({ start, end }: Span, text: string, folded: string): 
     return isShort || !CAMEL_CASE_SEAM.test(seamAt(text, end));
   }
   if (!startsLatin || !isShort) return false;
-  return CODE_BEFORE.test(seamAt(folded, start - 1)) || CODE_AFTER.test(folded.slice(end));
+  return CODE_BEFORE.test(folded.slice(0, start)) || CODE_AFTER.test(folded.slice(end));
 }
 
 /** The イス of アイス, and the コンポ of コンポスト. Kana have no spaces, so a known word is an edge. */

@@ -4,6 +4,8 @@ import type { Word } from './findWords';
 // 製氷機つき, テレビ用, 工事費込み, 紙パック式: the word describes something else.
 const DESCRIBES =
   /^ ?(?:付|つき|込|こみ|含|別|用(?![品紙])|式|対応|内蔵|搭載|機能|な[しい]|あり|不要|し[たて]|する)/;
+// 掃除機充電式, エアコン勉強部屋: what follows describes the word.
+const DESCRIBED = /^[ァ-ー一-鿿]{1,5}(?:[式型製用室]|付き?|部屋)(?![ァ-ー一-鿿])/;
 // The start of one more noun: 冷蔵庫マグネット, 冷蔵庫の中身.
 const JAPANESE_NOUN_FOLLOWS = /^の?(?=[ァ-ヺ一-鿿])/;
 // "TV antenna", but not "TV in the den".
@@ -26,7 +28,7 @@ function isNoun({ start, end, term }: Word, next: Word | undefined, text: string
   const isCounter = end - start === 1 && /\d/.test(text.charAt(start - 1)); // 2台
   const after = text.slice(end);
   if (isCounter || DESCRIBES.test(after)) return false;
-  if (term.role === 'line') return true;
+  if (term.role === 'line' || (term.kindId !== null && DESCRIBED.test(after))) return true;
 
   const isEnglish = /[a-z]$/.test(term.folded);
   const gap = JAPANESE_NOUN_FOLLOWS.exec(after) ?? (isEnglish && ENGLISH_NOUN_FOLLOWS.exec(after));

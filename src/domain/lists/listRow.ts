@@ -55,6 +55,8 @@ export const blankRow = (text: string): ListRow => ({
   checksOff: false,
 });
 
+export const asHeading = (row: ListRow): ListRow => ({ ...row, leftOut: 'heading', kindId: null });
+
 const LINE_FIELDS = ['name', 'makerFree', 'model', 'place', 'shopPhone'] as const;
 
 /** The row with text that the item schema takes. A line that is cut stands whole in the note. */

@@ -20,12 +20,13 @@ const PHRASE = /(?:[^\s,、。:;()[\]【】「」<>/|→⇒・=~〜*.-]|\b[ ./-]
 // The (小) of テレビ(小).
 const SHORT_BRACKET = /^ ?\([^()\t]{1,8}\)/;
 const MAKER_SUFFIX = /^(?:社?製(?![氷造品]))?の?/;
+const LABELLED_MAKER = /(?:メーカー|maker|brand) ?: ?([^\s,、()/]+)/i;
 const BETWEEN_PLACES = /^[ の]?$/;
 const PARTICLES = /^[のはにでを](?![ぁ-ゖ])|(?<![ぁ-ゖ])[のはをがも]$/g;
 
 /** Takes a name apart. In `text`, dates and prices are already blanked out. */
 export function nameParts(text: string, { words, head, brand }: NameReading): NameParts {
-  const maker = brand?.term.role === 'maker' ? brand : null;
+  const maker = brand?.term.role === 'maker' ? brand : labelledMaker(text, brand);
   const model = findModel(text, words);
   const place = findPlace(text, words, head);
   const parts = [
@@ -36,20 +37,28 @@ export function nameParts(text: string, { words, head, brand }: NameReading): Na
 
   const rest = blankOut(text, parts);
   const nameSpan = findName(rest, head);
-  const name = nameSpan && textOf(rest, nameSpan).replace(PARTICLES, '');
+  const name = nameSpan && textOf(rest, nameSpan).replace(PARTICLES, '').replace(/\s+/g, ' ');
   const repeatsKind = head !== null && onlyNamesKind(head) && name === textOf(text, head);
   return {
     name: repeatsKind ? null : name || null,
     model: model && textOf(text, model),
     place: place && textOf(text, place),
-    makerFree: maker && maker.term.makerId === null ? textOf(text, maker) : null,
+    makerFree: maker && !brand?.term.makerId ? textOf(text, maker) : null,
     spans: nameSpan ? [...parts, nameSpan] : parts,
   };
 }
 
 /** "Other appliance" says nothing, so ケトル is worth keeping where レンジ is not. */
-export const onlyNamesKind = ({ term }: Word) =>
+const onlyNamesKind = ({ term }: Word) =>
   (term.role === 'kind' || term.role === 'place') && !isOtherKind(term.kindId ?? '');
+
+/** Only its label gives away a maker that nothing lists: メーカー:山田電工. */
+function labelledMaker(text: string, brand: Word | null): Span | null {
+  const match = brand === null ? LABELLED_MAKER.exec(text) : null;
+  if (!match?.[1] || match[1] === '不明') return null;
+  const { end } = spanOf(match);
+  return { start: end - match[1].length, end };
+}
 
 function findModel(text: string, words: Word[]): Span | null {
   const match = MODEL.exec(text);
@@ -61,8 +70,10 @@ function findModel(text: string, words: Word[]): Span | null {
 
 /** The first place, with those that go on from it: 実家の2階 寝室. */
 function findPlace(text: string, words: Word[], head: Word | null): Span | null {
-  // ダイニングテーブル is one word.
-  const startsName = (word: Word) => word.end === head?.start && !onlyNamesKind(head);
+  // ダイニングテーブル and キッチン家電 are one word each.
+  const startsName = ({ end }: Word) =>
+    (end === head?.start && !onlyNamesKind(head)) ||
+    words.some((next) => next.start === end && next.term.role === 'title');
   const [first, ...others] = words.filter(
     (word) => word.term.role === 'place' && word !== head && !startsName(word),
   );
@@ -81,6 +92,8 @@ function findName(text: string, head: Word | null): Span | null {
     ? [...phrases.filter((span) => overlap(span, head)), head]
     : phrases.slice(0, 1);
   if (around.length === 0) return null;
+  // ケース alone would not say what it is a case for.
+  if (head?.term.role === 'not-item') around.push(...phrases.slice(0, 1));
   const start = Math.min(...around.map((span) => span.start));
   const end = Math.max(...around.map((span) => span.end));
   return extended({ start, end }, SHORT_BRACKET, text);

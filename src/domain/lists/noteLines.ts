@@ -1,28 +1,32 @@
-import { isHeading } from './columns';
+import { fieldOf } from './columns';
 import type { LineReading } from './readLine';
 import { narrowsTo } from './recogniseName';
 import { hasAYear } from './sections';
 
 // A list's line breaks after the name. A sentence runs on.
-const OPENING = /^[^\s:(→]*/;
+const OPENING = /^[^\s:(→。]*。?/;
 const SENTENCE_GRAMMAR = /[。!]|です|ます|ました|でした|ません/;
 const HIRAGANA = /[ぁ-ゖ]/g;
+const FEWEST_HIRAGANA_IN_A_SENTENCE = 4;
 const MOST_HIRAGANA_IN_A_NAME = 12;
 // The メーカー of メーカー:日立.
 const LABEL = /^([^:\t\d]{1,16})[:\t]|^([^\s\d]{2,8}) /;
+const ONE_EACH = ['makerId', 'purchaseYear', 'mfgYear', 'plannedYear', 'pricePaidYen'] as const;
 const REMARK_MARK = /^\s*[※→⇒(（└]/;
 const BULLET = /^[\s・•*+#>■□●○◆◇▼▶★☆-]*/;
 
 export function isProse({ plain }: LineReading): boolean {
   const opening = OPENING.exec(plain)?.[0] ?? '';
   const hiraganaCount = opening.match(HIRAGANA)?.length ?? 0;
+  if (hiraganaCount < FEWEST_HIRAGANA_IN_A_SENTENCE) return false;
   return SENTENCE_GRAMMAR.test(opening) || hiraganaCount > MOST_HIRAGANA_IN_A_NAME;
 }
 
 /** 冷蔵庫は2015年に買いました。 */
-export function isSentenceAboutAnItem({ row, plain }: LineReading): boolean {
-  const saysWhen = hasAYear(row) && /購入|買|年製|年目|年前/.test(plain);
-  return row.kindId !== null && !/。./.test(plain) && saysWhen;
+export function isSentenceAboutAnItem({ row, plain, name }: LineReading): boolean {
+  const saysWhen = hasAYear(row) && /購入|買っ|買いま|年製|年目|年前|使って|使用/.test(plain);
+  const hasOneSubject = name.head?.start === 0 || !/。./.test(plain);
+  return row.kindId !== null && hasOneSubject && saysWhen;
 }
 
 /** Nothing but dates, prices, a maker or a model. */
@@ -32,11 +36,12 @@ export const namesNothing = ({ row, name }: LineReading) => name.head === null &
 export function isDetailOf(item: LineReading, line: LineReading): boolean {
   if (line.row.leftOut === 'total') return false;
   if (line.name.kindId !== null) return spellsOut(item, line);
-  if (REMARK_MARK.test(line.row.text) || isLabelled(line)) return true;
-  if (line.name.head !== null) return false;
+  if (REMARK_MARK.test(line.row.text)) return true;
+  const isNextBullet = bulletOf(item).trim() !== '' && !standsUnder(item, line);
+  if (line.name.head || contradicts(item, line) || (line.name.brand && isNextBullet)) return false;
 
   const saysSomething = line.facts.all.length > 0 || line.name.brand || line.row.model;
-  if (namesNothing(line) && saysSomething) return !(line.name.brand && item.name.brand);
+  if (namesNothing(line) && saysSomething) return true;
   const isIndented = indentOf(line) > indentOf(item);
   const continuesBareName = isBareName(item) && (line.name.brand || standsUnder(item, line));
   return isIndented || Boolean(continuesBareName && saysSomething);
@@ -56,9 +61,18 @@ function spellsOut(item: LineReading, line: LineReading): boolean {
   return line.name.brand !== null || standsUnder(item, line);
 }
 
-function isLabelled({ plain }: LineReading): boolean {
+/** Two makers, purchase years or prices belong to two things. */
+export const contradicts = (item: LineReading, line: LineReading) =>
+  ONE_EACH.some((field) => item.row[field] !== null && line.row[field] !== null);
+
+/** メモ:製氷機が不調 is a detail, whatever it names. 品名:冷蔵庫 starts an item. */
+export function isLabelledDetail({ plain, name }: LineReading): boolean {
   const [, beforeColon, beforeSpace] = LABEL.exec(plain) ?? [];
-  return !plain.endsWith(':') && isHeading(beforeColon ?? beforeSpace ?? '');
+  const label = beforeColon ?? beforeSpace ?? '';
+  const field = fieldOf(label);
+  if (plain.endsWith(':') || ['unknown', 'name', 'kind'].includes(field)) return false;
+  // 冷蔵庫(保証あり):2015年 and 買い替え予定:テレビ are items.
+  return !name.head?.term.kindId || (name.head.start > label.length && field !== 'plannedYear');
 }
 
 const isBareName = ({ facts, name }: LineReading) => facts.all.length === 0 && name.brand === null;

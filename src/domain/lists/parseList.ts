@@ -1,6 +1,6 @@
 import type { Catalog } from '../../catalog/createCatalog';
 import { columnsOf, isHeading, type Column } from './columns';
-import { blankRow, withinLimits, type ListRow } from './listRow';
+import { asHeading, blankRow, withinLimits, type ListRow } from './listRow';
 import type { Context } from './readLine';
 import { readNote } from './readNote';
 import { readTable } from './readTable';
@@ -28,15 +28,20 @@ const DIGITS = /[\d０-９]{2}/;
 /** Reads a note, pasted cells, CSV text or a Markdown table. Every line is in some row's text. */
 export function parseList(text: string, catalog: Catalog, currentYear: number): ListRow[] {
   const context: Context = { catalog, currentYear, topic: 'purchase' };
-  return blocksOf(splitRecords(text), catalog)
-    .flatMap(({ header, records }): ListRow[] => {
-      if (!header) return readNote(records, context);
-      const headerRow: ListRow = { ...blankRow(header.text), leftOut: 'heading' };
-      // A row that fits no columns is read by shape, knowing only what the table is about.
-      const topic = topicOf(header.text) ?? context.topic;
-      return [headerRow, ...readTable(records, header.columns, { ...context, topic })];
-    })
-    .map(withinLimits);
+  const [top = [], ...others] = blocksOf(splitRecords(text), catalog).map((block) =>
+    rowsOf(block, context),
+  );
+  // Lines above a table that name no kind are its title.
+  const isTitle = others.length > 0 && top.every((row) => row.kindId === null);
+  return [isTitle ? top.map(asHeading) : top, ...others].flat().map(withinLimits);
+}
+
+function rowsOf({ header, records }: Block, context: Context): ListRow[] {
+  if (!header) return readNote(records, context);
+  // A row that fits no columns is read by shape, knowing only what the table is about.
+  const topic = topicOf(header.text) ?? context.topic;
+  const rows = readTable(records, header.columns, { ...context, topic });
+  return [asHeading(blankRow(header.text)), ...rows];
 }
 
 function blocksOf(records: ListRecord[], catalog: Catalog): Block[] {
@@ -48,6 +53,7 @@ function blocksOf(records: ListRecord[], catalog: Catalog): Block[] {
     const isInTable = block.header !== null && !followsBlank;
     const header = isInTable && DIGITS.test(record.text) ? null : headerOf(record, catalog);
     const current = block.header;
+    // After a gap, one line without cells may name a group. Two are no longer the table.
     const endsTable =
       current !== null &&
       followsBlank &&

@@ -45,7 +45,14 @@ export function readCells(typed: string[], columns: Column[], context: Context):
   const cells: Cells = {};
   for (const { column, cell } of filled) cells[column.field] ??= cell;
   // The names may stand under a heading that is not known, or under none.
-  if (!cells.name && !cells.kind) cells.name = cells.unknown;
+  if (!cells.name && !cells.kind) {
+    const unknown = filled.filter(({ column }) => column.field === 'unknown');
+    cells.name =
+      unknown.find(({ cell }) => recogniseName(cell, context.catalog).kindId)?.cell ??
+      cells.unknown;
+  }
+
+  cells.model ??= cells.modelName;
 
   const row = ownItem(cells, isOwn, context.catalog) ?? namedItem(cells, context);
   for (const field of TEXT_FIELDS) row[field] = cells[field] ?? row[field];
@@ -54,7 +61,7 @@ export function readCells(typed: string[], columns: Column[], context: Context):
   for (const { column, cell } of filled) {
     const { field, heading } = column;
     if (READ_BY_NAME.has(field) || (isOwn && OWN_FIGURES.has(field))) continue;
-    if (field === 'unknown' && cell === cells.name) continue;
+    if (addsNothing(field, cell, cells)) continue;
     const { values, isWhole } = cellValue(cell, column, context.currentYear);
     Object.assign(row, values);
     if (!isWhole) notes.push(heading ? `${heading}: ${cell}` : cell);
@@ -66,6 +73,11 @@ export function readCells(typed: string[], columns: Column[], context: Context):
   row.note = [...notes, ...typed.slice(columns.length)].filter(Boolean).join('\n');
   return row;
 }
+
+const addsNothing = (field: Field, cell: string, { name, model }: Cells) =>
+  (field === 'unknown' && cell === name) ||
+  (field === 'modelName' && cell === model) ||
+  (field === 'quantity' && cell === '1');
 
 /** In the app's own spreadsheet every cell is what the user chose, so nothing is inferred. */
 function ownItem(cells: Cells, isOwn: boolean, catalog: Catalog): ListRow | null {
@@ -110,7 +122,7 @@ function namedItem(cells: Cells, context: Context): ListRow {
   if (category && (category.name || category.kindId !== row.kindId)) row.note = cells.kind ?? null;
 
   if (cells.model && (row.kindId === null || !cells.maker)) {
-    const { kindId, makerId } = recogniseName(cells.model, catalog);
+    const { kindId, makerId } = recogniseName(cells.modelName ?? cells.model, catalog);
     if (row.leftOut === null) row.kindId ??= kindId;
     if (row.makerFree === null) row.makerId ??= makerId;
   }

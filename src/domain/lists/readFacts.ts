@@ -4,7 +4,7 @@ import { findFigures } from './findFigures';
 import type { ListRow } from './listRow';
 
 /** What a heading says of the figures below it. `averages` are about no one's own things. */
-export type Topic = 'purchase' | 'manufacture' | 'plan' | 'averages';
+export type Topic = 'purchase' | 'purchase-then-plan' | 'manufacture' | 'plan' | 'averages';
 
 export interface Facts {
   values: Pick<
@@ -29,7 +29,8 @@ const ARROW = /[→⇒➡]|[-=]>/;
 const SEVERAL_UNITS = /(?<!\d)[2-9][台脚個](?!目)|(?<!\d ?)×\s?[2-9](?!\d)/;
 
 /** The years and prices of one item. Where two figures could fill a field, neither does. */
-export function readFacts(text: string, topic: Topic, currentYear: number): Facts {
+export function readFacts(text: string, heading: Topic, currentYear: number): Facts {
+  const topic = heading === 'purchase-then-plan' ? 'purchase' : heading;
   const all = explainFigures(text, findFigures(text, currentYear));
   const having = (type: Fact['type'], purpose: Purpose) =>
     all.filter((fact) => fact.type === type && fact.purpose === purpose);
@@ -37,7 +38,10 @@ export function readFacts(text: string, topic: Topic, currentYear: number): Fact
     fact && fact.value >= EARLIEST_YEAR && fact.value <= lastYear ? fact : undefined;
 
   const unsaid = having('date', 'unsaid');
-  const future = unsaid.filter(({ value }) => value > currentYear);
+  // Under 購入日 and 買い替え予定, the later of two dates is the plan, even if it is overdue.
+  const isPair = heading === 'purchase-then-plan' && unsaid.length === 2;
+  const lastPastYear = isPair ? Math.min(...unsaid.map(({ value }) => value)) : currentYear;
+  const future = unsaid.filter(({ value }) => value > lastPastYear);
   const past = unsaid.filter((fact) => !future.includes(fact));
   const datesOf = (purpose: Purpose) =>
     firstFilled(having('date', purpose), topic === purpose ? past : []);
@@ -81,14 +85,17 @@ function choosePrices(text: string, all: Fact[], topic: Topic, bought?: Fact, pl
   const isMixed = prices.some((price) => price.purpose === 'other');
 
   function impliedPurpose(price: Fact): Purpose {
-    if (isMixed || SEVERAL_UNITS.test(text)) return 'other';
+    // 2021年修理 15,000円
+    const dateBefore = all
+      .filter(({ type, start }) => type === 'date' && start < price.start)
+      .at(-1);
+    if (isMixed || dateBefore?.purpose === 'other' || SEVERAL_UNITS.test(text)) return 'other';
     if (bought && planned && price.start > planned.start && planned.start > bought.start) {
       return prices.some(({ start }) => start < planned.start) ? 'plan' : 'other';
     }
     if (bought) return 'purchase';
     if (planned || topic === 'plan') return 'plan';
-    const isOfAnotherDay = all.some((fact) => fact.type === 'date' && fact.purpose === 'other');
-    return topic === 'averages' || isOfAnotherDay ? 'other' : 'purchase';
+    return topic === 'averages' ? 'other' : 'purchase';
   }
 
   function priceFor(purpose: Purpose) {

@@ -1,5 +1,13 @@
-import type { ListRow } from './listRow';
-import { isDetailOf, isProse, isSentenceAboutAnItem, isUnitOf, namesNothing } from './noteLines';
+import { asHeading, type ListRow } from './listRow';
+import {
+  contradicts,
+  isDetailOf,
+  isLabelledDetail,
+  isProse,
+  isSentenceAboutAnItem,
+  isUnitOf,
+  namesNothing,
+} from './noteLines';
 import { readLine, type Context, type LineReading } from './readLine';
 import {
   hasAYear,
@@ -15,7 +23,6 @@ import type { ListRecord } from './splitRecords';
 
 interface Line extends LineReading {
   original: string;
-  followsBlank: boolean;
 }
 
 /** A heading, or an item with the lines that go on about it. */
@@ -30,6 +37,7 @@ interface Entry {
 type Role = 'item' | 'heading' | 'detail' | 'remark' | 'unit';
 
 const LONGEST_DETAIL_SENTENCE = 30;
+const POINTS_BELOW = /(?:以下|下記|次)の(?:[通と]お?り|よう)|こちら/;
 // A price that was cut at its comma for want of quotation marks: 198,000.
 const CUT_PRICE = /(?<=(?:^|[^\w./-])\d{1,3})\t(?=\d{3}(?![\dA-Za-z]))/g;
 
@@ -37,16 +45,12 @@ const CUT_PRICE = /(?<=(?:^|[^\w./-])\d{1,3})\t(?=\d{3}(?![\dA-Za-z]))/g;
 export function readNote(records: readonly ListRecord[], context: Context): ListRow[] {
   const entries: Entry[] = [];
   let section = NO_SECTION;
-  let followsBlank = false;
 
   for (const record of records) {
     const text = joinCells(record);
-    if (text.trim() === '') {
-      followsBlank = true;
-      continue;
-    }
+    if (text.trim() === '') continue;
     const reading = readLine(text, { ...context, topic: section.topic });
-    const line = { ...reading, original: record.text, followsBlank };
+    const line = { ...reading, original: record.text };
     const last = entries.at(-1);
     const open = last && !last.isHeading && last.first.row.leftOut !== 'total' ? last : undefined;
     const role = roleOf(line, open, section);
@@ -57,7 +61,6 @@ export function readNote(records: readonly ListRecord[], context: Context): List
     } else {
       open?.below.push({ line, role });
     }
-    followsBlank = false;
   }
   return entries.flatMap((entry) => rowsOf(entry, { ...context, topic: entry.section.topic }));
 }
@@ -69,6 +72,7 @@ export function joinCells({ text, cells }: ListRecord): string {
 
 function roleOf(line: Line, open: Entry | undefined, section: Section): Role {
   if (isProse(line)) return roleOfProse(line, open);
+  if (open && isLabelledDetail(line)) return 'detail';
   if (isYearHeading(line, open, section)) return 'heading';
   if (open && isUnitOf(open.first, line)) return 'unit';
   if (open && isDetailOf(open.first, line)) return line.name.kindId === null ? 'detail' : 'unit';
@@ -76,6 +80,7 @@ function roleOf(line: Line, open: Entry | undefined, section: Section): Role {
 }
 
 function roleOfProse(line: Line, open: Entry | undefined): Role {
+  if (POINTS_BELOW.test(line.plain)) return 'heading';
   const isAboutOpen = [null, open?.first.name.kindId].includes(line.name.kindId);
   if (open && isAboutOpen && !hasAYear(open.first.row)) {
     return line.plain.length <= LONGEST_DETAIL_SENTENCE ? 'detail' : 'remark';
@@ -84,12 +89,13 @@ function roleOfProse(line: Line, open: Entry | undefined): Role {
   return open ? 'remark' : 'heading';
 }
 
-/** A year by itself heads the items below, unless the item above is waiting for one. */
+/** A year by itself belongs to the item above, unless that has one or stands under such a year. */
 function isYearHeading(line: Line, open: Entry | undefined, section: Section): boolean {
   const isOnlyADate = line.facts.all.length === 1 && line.facts.all[0]?.type === 'date';
   if (!isOnlyADate || !namesNothing(line) || line.name.brand || line.row.place) return false;
-  if (!open || section.years !== null) return true;
-  return line.followsBlank && hasAYear(open.first.row);
+  if (!open || contradicts(open.first, line)) return true;
+  if (section.isADay) return line.facts.all[0]?.day !== null;
+  return section.years !== null && (line.row.mfgYear === null) === (section.years.mfgYear === null);
 }
 
 function sectionAfter(heading: Line, above: Section): Section {
@@ -98,7 +104,7 @@ function sectionAfter(heading: Line, above: Section): Section {
 }
 
 function rowsOf({ first, below, section, isHeading }: Entry, context: Context): ListRow[] {
-  if (isHeading) return [{ ...first.row, text: first.original, leftOut: 'heading', kindId: null }];
+  if (isHeading) return [asHeading({ ...first.row, text: first.original })];
 
   return unitsOf(below).flatMap((lines) => {
     const details = lines.filter(({ role }) => role !== 'remark').map(({ line }) => line.row.text);

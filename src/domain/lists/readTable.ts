@@ -1,12 +1,12 @@
 import type { Column } from './columns';
-import type { ListRow } from './listRow';
+import { asHeading, type ListRow } from './listRow';
 import { readCells } from './readCells';
 import { readLine, type Context } from './readLine';
 import { joinCells } from './readNote';
 import { inSection, isSectionHeading, NO_SECTION, sectionUnder } from './sections';
 import type { ListRecord } from './splitRecords';
 
-const DITTO = /^(?:〃|同上)$/;
+const DITTO = /^\s*(?:〃|同上)\s*$/;
 const TOTAL_CELL = /^\s*(?:[合小総]?\s?計|総額|(?:sub|grand )?total)\s*$/i;
 
 /** Reads the rows under a row of headings. */
@@ -23,7 +23,7 @@ export function readTable(records: ListRecord[], columns: Column[], context: Con
     const line = fitsNoColumns(record, filled, columns) && readLine(joinCells(record), context);
     if (line && isSectionHeading(line)) {
       section = sectionUnder(line, section);
-      rows.push({ ...line.row, text, leftOut: 'heading' });
+      rows.push(asHeading({ ...line.row, text }));
     } else if (line) {
       rows.push(inSection({ ...line.row, text }, section));
     } else {

@@ -7,13 +7,16 @@ import type { LineReading } from './readLine';
 export interface Section {
   topic: Topic;
   place: string | null;
+  /** The heading is a whole date and nothing else, as in a diary of purchases. */
+  isADay: boolean;
   years: Pick<ListRow, 'purchaseYear' | 'purchaseApprox' | 'mfgYear' | 'plannedYear'> | null;
 }
 
-export const NO_SECTION: Section = { topic: 'purchase', place: null, years: null };
+export const NO_SECTION: Section = { topic: 'purchase', place: null, isADay: false, years: null };
 
-// The first that fits decides: 購入日と買い替え予定 is about purchases too.
+// The first that fits decides.
 const TOPICS: [Topic, RegExp][] = [
+  ['purchase-then-plan', /購入(?:[日年]|時期).{0,40}(?:予定|次回|買い?[替換]え?(?:時期|目安))/],
   [
     'purchase',
     /購入(?:[日年済]|時期|履歴|した)|買った|買い?[替換]え[た済]|\b(?:bought|purchased)\b/i,
@@ -31,6 +34,8 @@ const TOPICS: [Topic, RegExp][] = [
 ];
 // ## 夏, 【夏】, <夏> and 夏:
 const MARKED_AS_HEADING = /^\s*(?:#+ |[【[<＜〈《][^【[]{1,30}[】\]>＞〉》]\s*$)|[:：]$/;
+const ABOUT_BUYING = /^\S{0,12}\d.{0,8}(?:購入|買)|^(?:bought|purchased)/i; // 2020年に買った家電
+const CODE_FENCE = '```';
 const LETTER_OR_DIGIT = /[\p{L}\d](?<!ー)/u;
 
 export const topicOf = (text: string) => TOPICS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -42,11 +47,10 @@ export const hasAYear = (row: ListRow) =>
 export function isSectionHeading({ row, plain, name, facts }: LineReading): boolean {
   if (name.head || name.brand || row.model || row.leftOut) return false;
   if (facts.all.some(({ type }) => type === 'price')) return false;
-  if (!LETTER_OR_DIGIT.test(plain)) return true;
+  if (!LETTER_OR_DIGIT.test(plain) || plain.startsWith(CODE_FENCE)) return true;
 
   const hasTitleWord = name.words.some(({ term }) => term.role === 'title');
-  // 2020年に買った家電 is a heading, and 美容家電 2020年 an item.
-  if (facts.used.length > 0) return hasTitleWord && !/\s/.test(plain) && facts.used[0]?.start === 0;
+  if (facts.used.length > 0) return hasTitleWord;
   const isOnlyAPlace = row.place !== null && row.name === null;
   return (
     hasTitleWord ||
@@ -59,11 +63,14 @@ export function isSectionHeading({ row, plain, name, facts }: LineReading): bool
 /** A room's heading inside a list of plans leaves them plans. */
 export function sectionUnder({ row, plain, facts }: LineReading, above: Section): Section {
   const { purchaseYear, purchaseApprox, mfgYear, plannedYear } = row;
-  // A whole date by itself may be the day on which the note was written.
-  const isDateOfNote = facts.used.some(({ day, purpose }) => day !== null && purpose === 'unsaid');
+  const isADay = facts.used.some(({ day }) => day !== null);
+  // 家電リスト 2024, or a whole date at the top, may only say when the note was written.
+  const isDateOfNote =
+    (row.name !== null || (isADay && !above.isADay)) && !ABOUT_BUYING.test(plain);
   return {
     topic: plannedYear === null ? (topicOf(plain) ?? above.topic) : 'plan',
     place: row.name === null ? row.place : null,
+    isADay: isADay && row.name === null,
     years:
       hasAYear(row) && !isDateOfNote
         ? { purchaseYear, purchaseApprox, mfgYear, plannedYear }

@@ -34,7 +34,11 @@ function partsOf({ plain, facts, name }: LineReading): string[] {
   if (kinds.length < 2 || plain.includes('\t')) return [];
 
   const open = blankOut(plain, [...facts.all, ...Array.from(plain.matchAll(BRACKETED), spanOf)]);
-  const separators = Array.from(open.matchAll(SEPARATOR), spanOf);
+  // Spaces part 冷蔵庫 洗濯機 掃除機, but not "IH 炊飯器" or a name with more to it.
+  const isOnlyKinds =
+    blankOut(open, kinds).trim() === '' &&
+    kinds.every(({ term }) => term.role === 'kind' && !/[a-z]/.test(term.folded));
+  const separators = Array.from(open.matchAll(isOnlyKinds ? / /g : SEPARATOR), spanOf);
   const cuts = kinds.flatMap((kind, index) => {
     const previousEnd = kinds[index - 1]?.end ?? Infinity;
     return separators

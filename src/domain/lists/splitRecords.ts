@@ -8,6 +8,8 @@ export interface ListRecord {
 }
 
 const DELIMITERS = ['\t', ',', ';'];
+// Far more than any list has. Reading no further keeps one huge row from stalling the app.
+const MAX_COLUMNS = 200;
 const SAMPLE_LINES = 30;
 const SAMPLE_LINE_LENGTH = 2000;
 const THOUSANDS_COMMA = /\d,\d{3}(?!\d)/g;
@@ -17,12 +19,14 @@ export function splitRecords(list: string): ListRecord[] {
   const text = list.replace(/^\uFEFF/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n');
   const delimiter = delimiterOf(text);
   const records = delimiter === null ? plainRecords(text, '\t') : quotedRecords(text, delimiter);
-  return records.map((record) =>
-    record.cells.length === 1 && PIPE.test(record.text) ? markdownRecord(record.text) : record,
-  );
+  return records
+    .map((record) =>
+      record.cells.length === 1 && PIPE.test(record.text) ? markdownRecord(record.text) : record,
+    )
+    .map((record) => ({ text: record.text, cells: record.cells.slice(0, MAX_COLUMNS) }));
 }
 
-/** The one that parts a row of headings, or else the one that most lines have. */
+/** The one that parts a row of headings, or else the one that gives most lines as many cells. */
 function delimiterOf(text: string): string | null {
   const lines = text
     .split('\n', SAMPLE_LINES)
@@ -30,10 +34,14 @@ function delimiterOf(text: string): string | null {
     .filter((line) => line.trim() !== '');
   const partsHeadings = (delimiter: string) =>
     lines.some((line) => columnsOf(line.split(delimiter)) !== null);
-  const isInMostLines = (delimiter: string) =>
-    lines.filter((line) => line.replace(THOUSANDS_COMMA, '').includes(delimiter)).length >
-    Math.max(1, lines.length / 2);
-  return DELIMITERS.find(partsHeadings) ?? DELIMITERS.find(isInMostLines) ?? null;
+  function partsMostLinesAlike(delimiter: string) {
+    const widths = lines.map((line) => line.replace(THOUSANDS_COMMA, '').split(delimiter).length);
+    const most = Math.max(1, lines.length / 2);
+    return widths.some(
+      (width) => width > 1 && widths.filter((other) => other === width).length > most,
+    );
+  }
+  return DELIMITERS.find(partsHeadings) ?? DELIMITERS.find(partsMostLinesAlike) ?? null;
 }
 
 function quotedRecords(text: string, delimiter: string): ListRecord[] {

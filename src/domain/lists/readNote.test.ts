@@ -1,0 +1,110 @@
+import { catalog, THIS_YEAR } from '../../../test/builders';
+import { blankRow } from './listRow';
+import { parseList } from './parseList';
+
+const parse = (...lines: string[]) => parseList(lines.join('\n'), catalog, THIS_YEAR);
+const lastRow = (...lines: string[]) => parse(...lines).at(-1);
+
+test('a line comes apart into its fields', () => {
+  const text = '・エアコン（寝室）　ダイキン　AN22YES-W　2021/6/12　69,800円　室外機は屋根の上';
+
+  expect(parse(text)).toEqual([
+    {
+      ...blankRow(text),
+      kindId: 'air-conditioner',
+      place: '寝室',
+      makerId: 'daikin',
+      model: 'AN22YES-W',
+      purchaseYear: 2021,
+      pricePaidYen: 69_800,
+      note: '室外機は屋根の上',
+    },
+  ]);
+});
+
+test.each([
+  ['象印の炊飯器', null],
+  ['食洗機 2020', null],
+  ['電気ケトル 2020', '電気ケトル'],
+  ['エアコン②2015年', 'エアコン②'],
+  ['iPhone 13 mini 2022/3', 'iPhone 13 mini'],
+])('%s has a name only if it says more than the kind and maker', (line, name) => {
+  expect(lastRow(line)).toMatchObject({ name, note: null });
+});
+
+test.each([
+  ['うちの家電', 'heading'],
+  ['【キッチン】', 'heading'],
+  ['-----', 'heading'],
+  ['合計 461,800円', 'total'],
+  ['エアコン取付工事 2020年', 'not-an-item'],
+])('%s is left out as a %s', (line, leftOut) => {
+  expect(lastRow(line)).toMatchObject({ leftOut, kindId: null });
+});
+
+test('a row that is left out keeps what was read', () => {
+  expect(lastRow('冷蔵庫マット 2020年 3,000円')).toMatchObject({
+    name: '冷蔵庫マット',
+    purchaseYear: 2020,
+    pricePaidYen: 3000,
+  });
+});
+
+test('a thing of an unknown kind is not left out', () => {
+  expect(lastRow('テレビ 2015年', 'ろくろ 2019年')).toMatchObject({
+    leftOut: null,
+    kindId: null,
+    name: 'ろくろ',
+  });
+});
+
+test.each(['テレビ 8年前', 'テレビ 2019年ごろ'])('%s gives an approximate year', (line) => {
+  expect(lastRow(line)).toMatchObject({ purchaseYear: 2019, purchaseApprox: true });
+});
+
+test.each(['2012年 2019年', '10/06/14', '26年6月', '10~15年', '5年保証'])(
+  '%s gives no purchase year, and goes to the note',
+  (figures) => {
+    expect(lastRow(`テレビ ${figures}`)).toMatchObject({ purchaseYear: null, note: figures });
+  },
+);
+
+test('a price beside a year to come is a budget', () => {
+  expect(lastRow('テレビ 2030年 15万円')).toMatchObject({
+    plannedYear: 2030,
+    budgetYen: 150_000,
+    pricePaidYen: null,
+  });
+});
+
+test.each([
+  ['保証は2028年3月14日まで', '2028-03-14'],
+  ['保証は2028年3月まで', null],
+  ['保証期限 2028/2/30', null],
+])('a warranty’s end needs a whole day: %s', (words, warrantyEnd) => {
+  expect(lastRow(`テレビ ${words}`)).toMatchObject({ warrantyEnd, plannedYear: null });
+});
+
+test('a room’s heading is the place of the items below it', () => {
+  expect(lastRow('■実家の台所', '冷蔵庫 2015年')).toMatchObject({ place: '実家の台所' });
+});
+
+test.each([
+  ['トースター アラジン', 'アラジン'],
+  ['ソファ\nメーカー：町の家具工房', '町の家具工房'],
+])('a maker that the catalog lacks is kept as typed: %s', (text, makerFree) => {
+  expect(lastRow(text)).toMatchObject({ makerId: null, makerFree, note: null });
+});
+
+test('in a diary, a date does not go to the item above it', () => {
+  const rows = parse('2015/4/1', '冷蔵庫', '2018/3/2', '洗濯機');
+
+  expect(rows.filter((row) => row.kindId).map((row) => row.purchaseYear)).toEqual([null, 2018]);
+});
+
+test('a link’s address gives no year', () => {
+  expect(lastRow('- [冷蔵庫](https://example.com/2015/04/)')).toMatchObject({
+    kindId: 'refrigerator',
+    purchaseYear: null,
+  });
+});
