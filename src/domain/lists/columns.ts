@@ -63,7 +63,7 @@ const HEADINGS = [
     'maker',
     /^(?:メーカー?|ブランド|製造元|製造者|製造会社)|^(?:manufacturer|maker?|brand)(?:name)?$/,
   ],
-  ['model', /^(?:型番|型式|型名|形名|品番)|^model(?:number|no)$/],
+  ['model', /^(?:型番|型式|型名|形名|品番|規格)|^model(?:number|no)$/],
   ['modelName', /^(?:機種名?|モデル名?|model|modelname)$/],
   ['place', /場所$|^(?:部屋名?|設置先|location|place|room|area)$/],
   ['kind', /^(?:種類|種別|kind)$|の種類$/],

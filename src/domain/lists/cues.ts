@@ -86,6 +86,7 @@ const ROUGH_BEFORE = /(?:約|およそ|たぶん|\b(?:about|around|circa)) ?$/i;
 const ROUGH_AFTER = /^(?:の?[春夏秋冬末])? ?(?:頃|[ごこ]ろ|[くぐ]らい|位|程度|ほど|前後|弱|強|\?)/;
 const FILLER_AFTER = /^(?:の?[春夏秋冬末]| ?\(税込み?\)| ?税込み?)/;
 const LINK_BEFORE = /(?:[\s:=はがで(】\]]| (?:in|on|by) )*$/;
+const END_OF_NOUN = /[のァ-ヺー一-鿿]/;
 const LINK_AFTER = /^[ (に]*/;
 
 export function explainFigures(text: string, figures: readonly Figure[]): Fact[] {
@@ -110,13 +111,16 @@ function explain(figure: Figure, text: string, from: number, next?: Figure): Fac
   const leadsNext = next?.type === figure.type && next.start - end - (suffix?.length ?? 0) <= 4;
   if (suffix?.isApart && (label || leadsNext)) suffix = null;
 
-  // 保証は2025年まで is the warranty's end, and 寿命は10年目 no age; but 購入 2016年製 is a make.
+  // 保証は2025年まで is the warranty's end, but 購入 2016年製 is a year of manufacture.
   const deciding = label && label.purpose !== 'purchase' ? label : (suffix ?? label);
+  // The 修理 of エアコン修理 18,000円 is also the last noun of the name.
+  const labelStart = start - (label?.length ?? 0);
+  const endsName = label?.purpose === 'other' && END_OF_NOUN.test(text.charAt(labelStart - 1));
   return {
     type: figure.type,
     value: figure.value,
     day: figure.day,
-    start: start - (label?.length ?? 0),
+    start: endsName ? start : labelStart,
     end: end + (suffix?.length ?? 0),
     purpose: deciding?.purpose ?? 'unsaid',
     isRough: roughBefore + roughAfter > 0,

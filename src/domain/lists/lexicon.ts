@@ -2,6 +2,7 @@ import type { Catalog } from '../../catalog/createCatalog';
 import { listWords } from '../../catalog/listWords';
 import { namesOfKind, namesOfMaker, plainLabelJa } from '../../catalog/names';
 import type { Kind } from '../../catalog/types';
+import { groupBy } from './groupBy';
 import { normalise } from './spans';
 
 /** `listWords.ts` describes the roles. A `line` is a product line. */
@@ -90,13 +91,8 @@ function spellingsOf(word: string): string[] {
 }
 
 function byFirstCharacter(terms: Term[]): Map<string, Term[]> {
-  const groups = new Map<string, Term[]>();
-  for (const term of terms.sort((a, b) => b.folded.length - a.folded.length)) {
-    const group = groups.get(term.folded.charAt(0)) ?? [];
-    group.push(term);
-    groups.set(term.folded.charAt(0), group);
-  }
-  return groups;
+  const longestFirst = terms.sort((a, b) => b.folded.length - a.folded.length);
+  return groupBy(longestFirst, (term) => term.folded.charAt(0));
 }
 
 function commercialMakerIdsOf({ kinds }: Catalog): Set<string> {

@@ -1,3 +1,4 @@
+import { groupBy } from './groupBy';
 import type { ListRow } from './listRow';
 
 type Compared = Pick<ListRow, 'kindId' | 'name' | 'place' | 'model' | 'mfgYear' | 'purchaseYear'>;
@@ -42,14 +43,3 @@ export function matchOwned(rows: readonly Compared[], items: readonly Compared[]
 
 /** A row with no kind, name or model could be anything. */
 const isIdentified = ({ kindId, name, model }: Compared) => (kindId ?? name ?? model) !== null;
-
-function groupBy(items: readonly Compared[], keyOf: (item: Compared) => string) {
-  const groups = new Map<string, Compared[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}

@@ -15,8 +15,9 @@ const ONE_EACH = ['makerId', 'purchaseYear', 'mfgYear', 'plannedYear', 'pricePai
 const REMARK_MARK = /^\s*[※→⇒(（└]/;
 const BULLET = /^[\s・•*+#>■□●○◆◇▼▶★☆-]*/;
 
-export function isProse({ plain }: LineReading): boolean {
-  const opening = OPENING.exec(plain)?.[0] ?? '';
+export function isProse(line: LineReading): boolean {
+  if (line.name.kindId !== null && bulletOf(line).trim() !== '') return false;
+  const opening = OPENING.exec(line.plain)?.[0] ?? '';
   const hiraganaCount = opening.match(HIRAGANA)?.length ?? 0;
   if (hiraganaCount < FEWEST_HIRAGANA_IN_A_SENTENCE) return false;
   return SENTENCE_GRAMMAR.test(opening) || hiraganaCount > MOST_HIRAGANA_IN_A_NAME;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catalog, THIS_YEAR } from '../../../test/builders';
 import { scoreCases } from '../../../test/listScore';
 import { detailsSchema } from '../item/itemSchema';

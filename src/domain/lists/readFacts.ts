@@ -43,8 +43,10 @@ export function readFacts(text: string, heading: Topic, currentYear: number): Fa
   const lastPastYear = isPair ? Math.min(...unsaid.map(({ value }) => value)) : currentYear;
   const future = unsaid.filter(({ value }) => value > lastPastYear);
   const past = unsaid.filter((fact) => !future.includes(fact));
+  // No average is a date.
+  const purposeOfPast = topic === 'averages' ? 'purchase' : topic;
   const datesOf = (purpose: Purpose) =>
-    firstFilled(having('date', purpose), topic === purpose ? past : []);
+    firstFilled(having('date', purpose), purposeOfPast === purpose ? past : []);
 
   const made = upTo(currentYear, theOnly(datesOf('manufacture')));
   const lastYearAhead = currentYear + MAX_YEARS_AHEAD;
@@ -54,7 +56,7 @@ export function readFacts(text: string, heading: Topic, currentYear: number): Fa
     theOnly(having('date', 'warranty').filter(({ day }) => day)),
   );
 
-  const purchases = [...having('date', 'purchase'), ...(topic === 'purchase' ? past : [])];
+  const purchases = [...having('date', 'purchase'), ...(purposeOfPast === 'purchase' ? past : [])];
   const bought = upTo(currentYear, lastOfHistory(purchases, text) ?? theOnly(datesOf('purchase')));
   const hasDates = all.some((fact) => fact.type === 'date');
   const bareAges = topic === 'purchase' && !hasDates ? having('duration', 'unsaid') : [];

@@ -108,3 +108,22 @@ test('a link’s address gives no year', () => {
     purchaseYear: null,
   });
 });
+
+test('among years to come, one that has passed is no purchase', () => {
+  expect(lastRow('テレビ 2029', '掃除機 2031', '炊飯器 2026')).toMatchObject({
+    purchaseYear: null,
+  });
+});
+
+test('among ranges of years, a plain number of years is no age', () => {
+  expect(lastRow('テレビ 7〜9年', '掃除機 7.5年', '炊飯器 6年')).toMatchObject({
+    purchaseYear: null,
+  });
+});
+
+test('under a title about lifespans, a date is still a purchase', () => {
+  expect(lastRow('家電の寿命', 'テレビ 2012/5 6万円')).toMatchObject({
+    purchaseYear: 2012,
+    pricePaidYen: 60_000,
+  });
+});

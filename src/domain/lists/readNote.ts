@@ -1,3 +1,4 @@
+import { groupBy } from './groupBy';
 import { asHeading, type ListRow } from './listRow';
 import {
   contradicts,
@@ -16,6 +17,7 @@ import {
   NO_SECTION,
   sectionUnder,
   topicOf,
+  topicOfLines,
   type Section,
 } from './sections';
 import { severalOnALine } from './severalOnALine';
@@ -62,7 +64,10 @@ export function readNote(records: readonly ListRecord[], context: Context): List
       open?.below.push({ line, role });
     }
   }
-  return entries.flatMap((entry) => rowsOf(entry, { ...context, topic: entry.section.topic }));
+  return [...groupBy(entries, (entry) => entry.section)].flatMap(([{ topic: said }, members]) => {
+    const topic = said === 'purchase' ? topicOfLines(members.map(({ first }) => first)) : said;
+    return members.flatMap((entry) => rowsOf(entry, { ...context, topic }));
+  });
 }
 
 export function joinCells({ text, cells }: ListRecord): string {
@@ -110,8 +115,8 @@ function rowsOf({ first, below, section, isHeading }: Entry, context: Context): 
     const details = lines.filter(({ role }) => role !== 'remark').map(({ line }) => line.row.text);
     const remarks = lines.filter(({ role }) => role === 'remark').map(({ line }) => line.original);
     const text = [first.original, ...lines.map(({ line }) => line.original)].join('\n');
-    const reading =
-      details.length === 0 ? first : readLine([first.row.text, ...details].join('\n'), context);
+    const isRead = details.length === 0 && context.topic === section.topic;
+    const reading = isRead ? first : readLine([first.row.text, ...details].join('\n'), context);
 
     return (severalOnALine(reading, context) ?? [reading.row]).map((row) => {
       const note = [row.note ?? '', ...remarks].join('\n');

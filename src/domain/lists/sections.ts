@@ -23,9 +23,12 @@ const TOPICS: [Topic, RegExp][] = [
   ],
   [
     'plan',
-    /予定|計画|予算|検討|候補|欲しい|ほしい|たいもの|買いたい|替えたい|買うもの|\b(?:plans?|planned|wish ?list|budget|to (?:buy|replace))\b/i,
+    /予定|計画|今後|これから|あと何年|積み?立|予算|検討|候補|欲しい|ほしい|たいもの|買いたい|替えたい|買うもの|\b(?:plans?|planned|wish ?list|budget|to (?:buy|replace))\b/i,
   ],
-  ['averages', /寿命|耐用|平均|相場|目安|\b(?:lifespans?|average)\b/i],
+  [
+    'averages',
+    /寿命|耐用|平均|相場|目安|\b(?:life ?spans?|life expectanc(?:y|ies)|how long|average)\b/i,
+  ],
   ['manufacture', /製造年|年式/],
   [
     'purchase',
@@ -45,6 +48,8 @@ export const hasAYear = (row: ListRow) =>
 
 /** A title, a group's name, a room by itself, or a rule of dashes. */
 export function isSectionHeading({ row, plain, name, facts }: LineReading): boolean {
+  // 買い替え予定の費用 ends in a word for a service, yet heads a list.
+  if (row.leftOut === 'not-an-item') return facts.all.length === 0 && topicOf(plain) !== undefined;
   if (name.head || name.brand || row.model || row.leftOut) return false;
   if (facts.all.some(({ type }) => type === 'price')) return false;
   if (!LETTER_OR_DIGIT.test(plain) || plain.startsWith(CODE_FENCE)) return true;
@@ -76,6 +81,19 @@ export function sectionUnder({ row, plain, facts }: LineReading, above: Section)
         ? { purchaseYear, purchaseApprox, mfgYear, plannedYear }
         : null,
   };
+}
+
+/** What a section's lines give away where its heading said nothing. */
+export function topicOfLines(lines: readonly LineReading[]): Topic {
+  const count = (test: (line: LineReading) => boolean) => lines.filter(test).length;
+  // Among years that are mostly to come, one that has passed is an overdue plan.
+  const plans = count(({ row }) => row.plannedYear !== null && row.purchaseYear === null);
+  if (plans > 1 && plans > count(({ row }) => row.purchaseYear !== null)) return 'plan';
+  // Among 8~10年 and 13.6年, a plain 7年 is a lifespan too.
+  const lifespans = count(({ facts }) =>
+    facts.all.some(({ type, value }) => type === 'duration' && Number.isNaN(value)),
+  );
+  return lifespans > 1 ? 'averages' : 'purchase';
 }
 
 export function inSection(row: ListRow, { place, years }: Section): ListRow {
