@@ -34,7 +34,7 @@ const anyList = fc
   )
   .map(([headings, pieces]) => headings + pieces.join(''));
 
-test.each(['lists', 'harder-lists'])('every item in %s.jsonl is read', (file) => {
+test.each(['lists', 'harder-lists', 'later-lists'])('every item in %s.jsonl is read', (file) => {
   const cases = scoreCases(`test/fixtures/lists/${file}.jsonl`);
 
   expect(cases.filter(({ verdict }) => verdict !== 'read')).toEqual([]);
