@@ -10,19 +10,26 @@ export const DISPOSAL_URLS: Record<Disposal, string> = {
   'pc-recycling': 'https://www.pc3r.jp/',
 };
 
-// Both searches are in Japanese whatever the app's language, as the pages they look for are.
+// The searches are in Japanese whatever the app's language, as the pages they look for are.
 
 export function manualSearchUrl(item: Item, catalog: Catalog): string {
   return webSearchUrl([japaneseMakerName(item, catalog), item.model, '取扱説明書']);
 }
 
 export function partsPeriodSearchUrl(item: Item, catalog: Catalog): string {
-  const kind = catalog.kind(item.kindId);
-  return webSearchUrl([
-    japaneseMakerName(item, catalog),
-    plainLabelJa(kind),
-    '補修用性能部品 保有期間',
-  ]);
+  return webSearchUrl([...makerAndKind(item, catalog), '補修用性能部品 保有期間']);
+}
+
+export function repairDeskSearchUrl(item: Item, catalog: Catalog): string {
+  return webSearchUrl([...makerAndKind(item, catalog), '修理 相談窓口 公式']);
+}
+
+export function recallSearchUrl(item: Item, catalog: Catalog): string {
+  return webSearchUrl([...makerAndKind(item, catalog), item.model, 'リコール']);
+}
+
+function makerAndKind(item: Item, catalog: Catalog): (string | null)[] {
+  return [japaneseMakerName(item, catalog), plainLabelJa(catalog.kind(item.kindId))];
 }
 
 function japaneseMakerName(item: Item, catalog: Catalog): string | null {

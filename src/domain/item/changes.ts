@@ -1,28 +1,29 @@
+import type { Saving } from '../plan/savings';
 import type { Item } from './item';
+
+/** All that is the user's, and all that an export carries. */
+export interface UserData {
+  /** In order of entry, replaced items included. */
+  items: readonly Item[];
+  savings: readonly Saving[];
+}
+
+export const NO_DATA: UserData = { items: [], savings: [] };
 
 /** One all-or-nothing write. */
 export interface Changes {
-  saved: readonly Item[];
-  removedIds: readonly string[];
+  saved?: readonly Item[];
+  removedIds?: readonly string[];
+  /** Takes the place of all the savings. */
+  savings?: readonly Saving[];
 }
 
-/** The items after the write, in order of entry. */
-export function applyChanges(items: readonly Item[], { saved, removedIds }: Changes): Item[] {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
+export function applyChanges(data: UserData, changes: Changes): UserData {
+  const { saved = [], removedIds = [], savings = data.savings } = changes;
+  const itemsById = new Map(data.items.map((item) => [item.id, item]));
   for (const id of removedIds) itemsById.delete(id);
   for (const item of saved) itemsById.set(item.id, item);
-  return [...itemsById.values()].sort(byEntry);
-}
-
-/** The write that leads back to `before` once `changes` have been applied. */
-export function reverseChanges(before: readonly Item[], changes: Changes): Changes {
-  const idsBefore = new Set(before.map((item) => item.id));
-  const savedIds = changes.saved.map((item) => item.id);
-  const touchedIds = new Set([...savedIds, ...changes.removedIds]);
-  return {
-    saved: before.filter((item) => touchedIds.has(item.id)),
-    removedIds: savedIds.filter((id) => !idsBefore.has(id)),
-  };
+  return { items: [...itemsById.values()].sort(byEntry), savings };
 }
 
 // Stored timestamps are all in UTC, so their text sorts as their instants do.

@@ -52,6 +52,20 @@ test('ー stays a letter after katakana', () => {
   expect(check({ model: 'ルーター X1' }).details.model).toBe('ルーター X1');
 });
 
+test.each(['ask at the desk', '123', '03-1234-5678 / 090-1234-5678'])(
+  '"%s" is not one phone number',
+  (shopPhone) => {
+    expect(check({ shopPhone }).problems).toEqual(['shopPhone']);
+  },
+);
+
+test.each([
+  [50, []],
+  [51, ['plannedYear']],
+])('a plan %i years ahead has the problems %j', (ahead, problems) => {
+  expect(check({ plannedYear: THIS_YEAR + ahead }).problems).toEqual(problems);
+});
+
 test('choosing a listed maker drops a typed maker’s name', () => {
   expect(check({ makerId: 'sony', makerFree: 'Typed earlier' }).details.makerFree).toBeNull();
 });

@@ -1,3 +1,5 @@
+import type { Day } from '../days';
+
 /** What the user says about a thing they own. */
 export interface ItemDetails {
   kindId: string;
@@ -14,15 +16,51 @@ export interface ItemDetails {
   place: string | null;
   note: string | null;
   budgetYen: number | null;
+  pricePaidYen: number | null;
+  plannedYear: number | null;
   /** Set once the item has moved to the history. */
   replacedYear: number | null;
+  /** The item that this one replaced, which may since have been deleted. */
+  predecessorId: string | null;
+  /** The last day on which the warranty holds. */
+  warrantyEnd: Day | null;
+  shopPhone: string | null;
+  checksOff: boolean;
+  /** The main photo, which stands for the item in lists. */
+  photoUri: string | null;
+}
+
+export const PHOTO_TYPES = ['receipt', 'warranty', 'product'] as const;
+export type PhotoType = (typeof PHOTO_TYPES)[number];
+
+export interface Photo {
+  uri: string;
+  type: PhotoType;
+}
+
+/** `sign` is a check that found a sign of trouble. */
+export const RECORD_TYPES = ['repair', 'check', 'sign', 'note'] as const;
+export type RecordType = (typeof RECORD_TYPES)[number];
+
+export interface RecordDetails {
+  type: RecordType;
+  day: Day;
+  costYen: number | null;
+  text: string | null;
+}
+
+export interface ItemRecord extends RecordDetails {
+  id: string;
+  updatedAt: string;
 }
 
 export interface Item extends ItemDetails {
   id: string;
-  /** Relative to the document directory, whose own path changes when iOS updates the app. */
-  photoUri: string | null;
+  otherPhotos: readonly Photo[];
+  /** In order of entry. */
+  records: readonly ItemRecord[];
   createdAt: string;
+  /** When its details last changed. A new record or other photo leaves it alone. */
   updatedAt: string;
 }
 
@@ -39,29 +77,39 @@ export const BLANK_DETAILS: Omit<ItemDetails, 'kindId'> = {
   place: null,
   note: null,
   budgetYen: null,
+  pricePaidYen: null,
+  plannedYear: null,
   replacedYear: null,
+  predecessorId: null,
+  warrantyEnd: null,
+  shopPhone: null,
+  checksOff: false,
+  photoUri: null,
 };
 
-export const ITEM_FIELDS = [
+export type DetailField = keyof ItemDetails;
+
+export const DETAIL_FIELDS = ['kindId', ...Object.keys(BLANK_DETAILS)] as DetailField[];
+
+export const ITEM_FIELDS: (keyof Item)[] = [
   'id',
-  'kindId',
-  'name',
-  'makerId',
-  'makerFree',
-  'model',
-  'mfgYear',
-  'purchaseYear',
-  'purchaseApprox',
-  'customUseYears',
-  'customPartsYears',
-  'place',
-  'note',
-  'budgetYen',
-  'replacedYear',
-  'photoUri',
+  ...DETAIL_FIELDS,
+  'otherPhotos',
+  'records',
   'createdAt',
   'updatedAt',
-] as const satisfies readonly (keyof Item)[];
+];
+
+export function differingFields(
+  a: Record<DetailField, unknown>,
+  b: Record<DetailField, unknown>,
+): DetailField[] {
+  return DETAIL_FIELDS.filter((field) => a[field] !== b[field]);
+}
+
+export function pickFields(details: ItemDetails, fields: DetailField[]): Partial<ItemDetails> {
+  return Object.fromEntries(fields.map((field) => [field, details[field]]));
+}
 
 type ItemYears = Pick<ItemDetails, 'purchaseYear' | 'mfgYear'>;
 
@@ -77,7 +125,10 @@ export function isMadeAfterPurchase({ mfgYear, purchaseYear }: ItemYears): boole
   return mfgYear !== null && purchaseYear !== null && mfgYear > purchaseYear;
 }
 
-/** Later than the last edit even if the clock was set back, so that a merge keeps this edit. */
-export function nextUpdatedAt(item: Item, now: Date): string {
-  return new Date(Math.max(now.getTime(), Date.parse(item.updatedAt) + 1)).toISOString();
+/** Most often the successor's label, scanned into the item that it replaced. */
+export function isReplacedBeforeItsYears(
+  item: ItemYears & Pick<ItemDetails, 'replacedYear'>,
+): boolean {
+  const latestYear = Math.max(item.mfgYear ?? 0, item.purchaseYear ?? 0);
+  return item.replacedYear !== null && item.replacedYear < latestYear;
 }

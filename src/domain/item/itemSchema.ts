@@ -1,13 +1,25 @@
 import Joi from 'joi';
-import type { Item, ItemDetails } from './item';
+import { isDay } from '../days';
+import type { Saving } from '../plan/savings';
+import {
+  PHOTO_TYPES,
+  RECORD_TYPES,
+  type DetailField,
+  type Item,
+  type ItemDetails,
+  type RecordDetails,
+} from './item';
 import {
   EARLIEST_YEAR,
   MAX_BUDGET_YEN,
   MAX_CUSTOM_YEARS,
   MAX_LINE_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_RECORD_LENGTH,
+  MAX_YEARS_AHEAD,
   MIN_CUSTOM_YEARS,
 } from './limits';
+import { dialledNumber } from './phoneNumber';
 import { cleanLine, cleanModel, cleanText } from './typedText';
 
 /** The field that is at fault. `years` means that neither year is given. */
@@ -26,9 +38,23 @@ function optionalText(clean: (typed: string) => string, maxLength: number) {
     });
 }
 
+const satisfying = (schema: Joi.StringSchema, holds: (text: string) => boolean) =>
+  schema.custom((text: string | null, helpers) =>
+    text === null || holds(text) ? text : helpers.error('any.invalid'),
+  );
+
+const line = optionalText(cleanLine, MAX_LINE_LENGTH);
+const code = optionalText(cleanModel, MAX_LINE_LENGTH);
+const number = Joi.number().allow(null).default(null);
+const flag = Joi.boolean().empty(null).default(false);
+const day = satisfying(Joi.string(), isDay);
+const uuid = Joi.string().uuid();
+const timestamp = Joi.string().isoDate().required();
+const list = (entry: Joi.Schema) => Joi.array().items(entry).empty(null).default([]);
+
+export const yenSchema = number.integer().min(0).max(MAX_BUDGET_YEN);
+
 function detailRules(kindIds: ReadonlySet<string>, latestYear: number) {
-  const line = optionalText(cleanLine, MAX_LINE_LENGTH);
-  const number = Joi.number().allow(null).default(null);
   const year = number.integer().min(EARLIEST_YEAR).max(latestYear);
   const customYears = number.min(MIN_CUSTOM_YEARS).max(MAX_CUSTOM_YEARS).multiple(0.5);
   return {
@@ -39,18 +65,32 @@ function detailRules(kindIds: ReadonlySet<string>, latestYear: number) {
     // Not checked against the catalog: a newer one may know more makers.
     makerId: line,
     makerFree: line,
-    model: optionalText(cleanModel, MAX_LINE_LENGTH),
+    model: code,
     mfgYear: year,
     purchaseYear: year,
-    purchaseApprox: Joi.boolean().empty(null).default(false),
+    purchaseApprox: flag,
     customUseYears: customYears,
     customPartsYears: customYears,
     place: line,
     note: optionalText(cleanText, MAX_NOTE_LENGTH),
-    budgetYen: number.integer().min(0).max(MAX_BUDGET_YEN),
+    budgetYen: yenSchema,
+    pricePaidYen: yenSchema,
+    plannedYear: year.max(latestYear + MAX_YEARS_AHEAD),
     replacedYear: year,
-  } satisfies Record<keyof ItemDetails, Joi.Schema>;
+    predecessorId: uuid.allow(null).default(null),
+    warrantyEnd: day.allow(null).default(null),
+    shopPhone: satisfying(code, (text) => dialledNumber(text) !== null),
+    checksOff: flag,
+    photoUri: Joi.string().allow(null).default(null).failover(null),
+  } satisfies Record<DetailField, Joi.Schema>;
 }
+
+const recordRules = {
+  type: Joi.valid(...RECORD_TYPES).required(),
+  day: day.required(),
+  costYen: yenSchema,
+  text: optionalText(cleanLine, MAX_RECORD_LENGTH),
+} satisfies Record<keyof RecordDetails, Joi.Schema>;
 
 const withAYear = <Value>(schema: Joi.ObjectSchema<Value>) =>
   schema.or('purchaseYear', 'mfgYear', { isPresent: (year) => year !== null });
@@ -62,19 +102,37 @@ export function detailsSchema(kindIds: ReadonlySet<string>, latestYear: number) 
   });
 }
 
-/** What an export may hold: the form's rules, and the fields that the app adds on saving. */
+export const recordSchema = Joi.object<RecordDetails>(recordRules).prefs({ abortEarly: false });
+
+/** What an export may hold: the forms' rules, and the fields that the app adds on saving. */
 export function itemSchema(kindIds: ReadonlySet<string>, latestYear: number) {
-  const timestamp = Joi.string().isoDate().required();
+  const photo = Joi.object({
+    uri: Joi.string().required(),
+    type: Joi.valid(...PHOTO_TYPES).required(),
+  });
+  const record = Joi.object({ ...recordRules, id: uuid.required(), updatedAt: timestamp });
   return withAYear(
     Joi.object<Item>({
+      id: uuid.required(),
       ...detailRules(kindIds, latestYear),
-      id: Joi.string().uuid().required(),
-      photoUri: Joi.string().allow(null).default(null).failover(null),
+      otherPhotos: list(photo).unique('uri'),
+      records: list(record).unique('id'),
       createdAt: timestamp,
       updatedAt: timestamp,
     }),
   ).prefs({ stripUnknown: true });
 }
+
+export const savingsSchema = Joi.array()
+  .items(
+    Joi.object<Saving>({
+      place: Joi.string().allow('', null).default(null),
+      yen: yenSchema.invalid(null).required(),
+      updatedAt: timestamp,
+    }),
+  )
+  .default([])
+  .prefs({ stripUnknown: true });
 
 export function problemsIn(error: Joi.ValidationError): Problem[] {
   return error.details.map(({ type, path }) => {

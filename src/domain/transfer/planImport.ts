@@ -1,75 +1,155 @@
-import { ITEM_FIELDS, type Item } from '../item/item';
-import { isNewer } from './isNewer';
+import { editTime, isNewer, latestOfEach } from '../editTimes';
+import type { Changes, UserData } from '../item/changes';
+import type { Item } from '../item/item';
+import { keepPhotos, photosOf, photoUrisOf } from '../item/photos';
+import { placeKey, type PlaceChoice } from '../item/places';
+import { savingFor, type Saving } from '../plan/savings';
+import { changesThisPhone, differenceOf, type ItemDifference } from './itemDifference';
+import { mergeItems, unitePhotos, type Side } from './mergeItems';
 import type { ExportContents } from './parseExport';
 
-export type ImportMode = 'merge' | 'replace';
+export const IMPORT_MODES = ['merge', 'replace'] as const;
+export type ImportMode = (typeof IMPORT_MODES)[number];
 
-/** Items, and the `photoUri`s whose files really are there with them. */
-interface ItemsWithPhotos {
-  items: readonly Item[];
+export interface OwnData extends UserData {
+  /** The photos whose files really are on this phone. */
   photos: ReadonlySet<string>;
 }
 
-type Incoming = ExportContents & ItemsWithPhotos;
+export interface Incoming extends ExportContents {
+  /** The photos whose files came in a backup. Null for a text, which carries none. */
+  photos: ReadonlySet<string> | null;
+}
 
-interface PlannedWrite {
-  /** Its `photoUri` is this phone's own, or null. */
-  item: Item;
-  /** The backup's photo that the item is to get instead. */
-  incomingPhoto: string | null;
+/** The items for which the user picked the side that would otherwise lose, and when. */
+export interface Picks {
+  ids: ReadonlySet<string>;
+  at: Date;
+}
+
+export interface SavingChange {
+  place: PlaceChoice;
+  beforeYen: number | null;
+  afterYen: number | null;
 }
 
 export interface ImportPlan {
-  added: PlannedWrite[];
-  updated: PlannedWrite[];
+  changes: Required<Changes>;
+  /** The backup's photo files that this phone lacks and will need. */
+  newPhotos: string[];
+  added: Item[];
+  differences: ItemDifference[];
   removed: Item[];
+  savingChanges: SavingChange[];
   /** Incoming items that had a photo and will have none here. */
   photosMissing: number;
 }
 
 export function planImport(
-  phone: ItemsWithPhotos,
+  phone: OwnData,
   incoming: Incoming,
   mode: ImportMode,
+  picks?: Picks,
 ): ImportPlan {
+  const inBackup = (uri: string) => incoming.photos?.has(uri) ?? false;
   const ownById = new Map(phone.items.map((item) => [item.id, item]));
-  const removed = mode === 'replace' ? absentFrom(incoming, phone.items) : [];
-  const plan: ImportPlan = { added: [], updated: [], removed, photosMissing: 0 };
+  const added: Item[] = [];
+  const updated: Item[] = [];
+  const differences: ItemDifference[] = [];
+  const results: Item[] = [];
+  let photosMissing = 0;
 
-  function wins(theirs: Item, own: Item): boolean {
-    if (mode === 'merge') return isNewer(theirs, own);
-    return existingPhoto(theirs, incoming) !== null || differs(theirs, own);
-  }
-
-  for (const theirs of incoming.items) {
-    const own = ownById.get(theirs.id);
-    const ownPhoto = own ? existingPhoto(own, phone) : null;
-    const incomingPhoto = existingPhoto(theirs, incoming);
-
-    if (!own) {
-      plan.added.push({ item: { ...theirs, photoUri: null }, incomingPhoto });
-    } else if (wins(theirs, own)) {
-      plan.updated.push({ item: { ...theirs, photoUri: own.photoUri }, incomingPhoto });
-    } else if (!ownPhoto && incomingPhoto) {
-      plan.updated.push({ item: own, incomingPhoto });
+  for (const exported of incoming.items) {
+    const stored = ownById.get(exported.id);
+    let result: Item;
+    if (stored) {
+      const own = keepPhotos(stored, (uri) => phone.photos.has(uri) || inBackup(uri));
+      const outcome = reconcile(own, exported, incoming, mode, picks);
+      result = outcome.result;
+      const difference = differenceOf(own, exported, outcome.winner, result);
+      if (difference) differences.push(difference);
+      const changes = difference !== null && changesThisPhone(difference);
+      if (changes || result.updatedAt !== own.updatedAt) updated.push(result);
+    } else {
+      result = keepPhotos(exported, inBackup);
+      added.push(result);
     }
-
-    if (theirs.photoUri && !ownPhoto && !incomingPhoto) plan.photosMissing += 1;
+    results.push(result);
+    if (photosOf(exported).length > 0 && photosOf(result).length === 0) photosMissing += 1;
   }
-  return plan;
+
+  const removed = mode === 'replace' ? absentFrom(incoming, phone.items) : [];
+  const savings = importedSavings(phone.savings, incoming, mode);
+  return {
+    changes: { saved: [...added, ...updated], removedIds: removed.map(({ id }) => id), savings },
+    newPhotos: [...photoUrisOf(results)].filter((uri) => !phone.photos.has(uri)),
+    added,
+    differences,
+    removed,
+    savingChanges: savingChanges(phone.savings, savings),
+    photosMissing,
+  };
 }
 
-function differs(theirs: Item, own: Item): boolean {
-  // Each phone names its photo files itself, so a different name is no difference.
-  return ITEM_FIELDS.some((field) => field !== 'photoUri' && theirs[field] !== own[field]);
+/** What becomes of an item that is both on this phone and in the export. */
+function reconcile(
+  own: Item,
+  exported: Item,
+  { photos }: Incoming,
+  mode: ImportMode,
+  picks?: Picks,
+) {
+  const isHere = (uri: string) => photosOf(own).some((photo) => photo.uri === uri);
+  const theirs = keepPhotos(exported, (uri) => photos !== null && (photos.has(uri) || isHere(uri)));
+  const pick = picks?.ids.has(own.id) ? picks : null;
+  const theirsWouldWin = mode === 'replace' || isNewer(theirs, own);
+  const winner: Side = (pick ? !theirsWouldWin : theirsWouldWin) ? 'theirs' : 'own';
+
+  function unpicked(): Item {
+    if (mode === 'merge') return mergeItems(own, theirs, winner);
+    if (winner === 'own') return own;
+    // This phone's photos go only if all of theirs have arrived.
+    const isWhole = photos !== null && photosOf(theirs).length === photosOf(exported).length;
+    return isWhole ? theirs : { ...theirs, ...unitePhotos(own, theirs, 'theirs') };
+  }
+
+  // A pick counts as an edit, or the next merge would undo it.
+  const result = pick ? { ...unpicked(), updatedAt: editTime(pick.at, own, theirs) } : unpicked();
+  return { winner, result };
 }
 
-function existingPhoto({ photoUri }: Item, { photos }: ItemsWithPhotos): string | null {
-  return photoUri !== null && photos.has(photoUri) ? photoUri : null;
+function absentFrom({ items, skipped }: Incoming, ownItems: readonly Item[]): Item[] {
+  // A skipped item counts as present. One without an id could be any item, so all stay.
+  if (skipped.some(({ id }) => id === null)) return [];
+  const incomingIds = new Set([...items, ...skipped].map(({ id }) => id));
+  return ownItems.filter(({ id }) => !incomingIds.has(id));
 }
 
-// A skipped item counts as present, so Replace keeps this phone's good copy of it.
-function absentFrom(incoming: Incoming, items: readonly Item[]): Item[] {
-  const incomingIds = new Set([...incoming.items, ...incoming.skipped].map(({ id }) => id));
-  return items.filter(({ id }) => !incomingIds.has(id));
+function importedSavings(own: readonly Saving[], { savings, photos }: Incoming, mode: ImportMode) {
+  if (mode === 'merge') return onePerPlace([...own, ...savings]);
+  const isBackup = photos !== null;
+  return isBackup
+    ? savings
+    : [...own.filter(({ place }) => !savingFor(savings, place)), ...savings];
+}
+
+const onePerPlace = (savings: Saving[]) => latestOfEach(savings, ({ place }) => placeKey(place));
+
+function savingChanges(before: readonly Saving[], after: readonly Saving[]): SavingChange[] {
+  return onePerPlace([...before, ...after])
+    .map(({ place }) => ({
+      place,
+      beforeYen: savingFor(before, place)?.yen ?? null,
+      afterYen: savingFor(after, place)?.yen ?? null,
+    }))
+    .filter(({ beforeYen, afterYen }) => beforeYen !== afterYen);
+}
+
+export const updatedCount = ({ differences }: ImportPlan) =>
+  differences.filter(changesThisPhone).length;
+
+export function changesNothing({ changes, newPhotos, savingChanges }: ImportPlan): boolean {
+  return [changes.saved, changes.removedIds, newPhotos, savingChanges].every(
+    ({ length }) => length === 0,
+  );
 }
