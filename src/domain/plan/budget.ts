@@ -1,50 +1,80 @@
 import type { Timed } from '../timing/timing';
 import { yearsBetween } from '../years';
+import { amountOf, totalOf } from './amount';
+import { nextReplacement } from './nextReplacement';
+import { monthlyPayments, type Payments } from './payments';
 
-const BUDGET_YEARS = 10;
+const YEARS_SHOWN = 10;
 
 export interface BudgetYear {
   year: number;
   totalYen: number;
-  /** Everything that falls due in this year, with a budget or without. */
+  /** Everything that falls due in this year, with an amount or without. */
   items: Timed[];
 }
 
-export interface Budget {
-  /** This year and the nine after it. */
+export interface Budget extends Payments {
+  /** This year and the nine after it, or as many as reach every item's next replacement. */
   years: BudgetYear[];
-  thisYearYen: number;
-  /** A steady rate over each item's whole life. It does not catch up on what is already due. */
-  monthlyYen: number;
-  /** Items without a budget or without a bar. */
-  leftOut: Timed[];
+  undated: Timed[];
+  undatedYen: number;
+  withoutAmount: Timed[];
 }
 
-export function planBudget(items: readonly Timed[], currentYear: number): Budget {
-  const years = yearsBetween(currentYear, currentYear + BUDGET_YEARS - 1).map(
-    (year): BudgetYear => ({ year, totalYen: 0, items: [] }),
-  );
-  const leftOut: Timed[] = [];
-  let yearlyYen = 0;
-
-  for (const timed of items) {
-    const { planning } = timed;
-    const { budgetYen } = timed.item;
-
-    if (planning === null || budgetYen === null) leftOut.push(timed);
-    else yearlyYen += budgetYen / planning.figure.years;
-
-    const due = planning && years[Math.max(0, planning.endYear - currentYear)];
-    if (due) {
-      due.items.push(timed);
-      due.totalYen += budgetYen ?? 0;
-    }
-  }
-
+export function planBudget(timedItems: readonly Timed[], savedYen: number, now: Date): Budget {
+  const years = budgetYears(timedItems, now.getFullYear());
+  const undated = timedItems.filter(({ next }) => next === null);
+  const undatedYen = totalOf(undated);
   return {
     years,
-    thisYearYen: years[0]?.totalYen ?? 0,
-    monthlyYen: Math.round(yearlyYen / 12),
-    leftOut,
+    undated,
+    undatedYen,
+    withoutAmount: timedItems.filter(({ item }) => amountOf(item) === null),
+    ...monthlyPayments(years, undatedYen, savedYen, now),
   };
+}
+
+/** Gives what the payments would be if one item were planned for a year, or for none. */
+export function whatIfPlanned(
+  timed: Timed,
+  timedItems: readonly Timed[],
+  savedYen: number,
+  now: Date,
+) {
+  const others = timedItems.filter(({ item }) => item.id !== timed.item.id);
+  return (plannedYear: number | null): Payments => {
+    const next = nextReplacement({ ...timed.item, plannedYear }, timed.use, now.getFullYear());
+    return planBudget([...others, { ...timed, next }], savedYen, now);
+  };
+}
+
+export const dueIn = (year: number, timedItems: readonly Timed[]) =>
+  timedItems.filter(({ next }) => next?.year === year);
+
+function budgetYears(timedItems: readonly Timed[], thisYear: number): BudgetYear[] {
+  const lastYear = timedItems.reduce(
+    (last, { next }) => Math.max(last, next?.year ?? last),
+    thisYear + YEARS_SHOWN - 1,
+  );
+  const itemsByYear = new Map<number, Timed[]>(
+    yearsBetween(thisYear, lastYear).map((year) => [year, []]),
+  );
+  for (const timed of timedItems) {
+    for (const year of replacementYears(timed, lastYear)) itemsByYear.get(year)?.push(timed);
+  }
+  return [...itemsByYear].map(([year, items]) => ({ year, items, totalYen: totalOf(items) }));
+}
+
+/** An item with a use bar comes again every so many of that bar's years. Others come once. */
+function replacementYears({ next, use }: Timed, lastYear: number): number[] {
+  if (next === null) return [];
+  if (use === null) return [next.year];
+
+  // Whole tenths, so that adding leaves no floating-point tail.
+  const step = Math.round(use.figure.years * 10);
+  const years = [];
+  for (let tenths = Math.round(next.time * 10); tenths < (lastYear + 1) * 10; tenths += step) {
+    years.push(Math.floor(tenths / 10));
+  }
+  return years;
 }

@@ -8,3 +8,7 @@ export const isReplaced = (item: Item): item is ReplacedItem => item.replacedYea
 export function historyOf(items: readonly Item[]): ReplacedItem[] {
   return items.filter(isReplaced).sort((a, b) => b.replacedYear - a.replacedYear);
 }
+
+export function successorOf(id: string, items: readonly Item[]): Item | null {
+  return items.find(({ predecessorId }) => predecessorId === id) ?? null;
+}

@@ -1,31 +1,64 @@
+import { nextRefrigerantCheck } from '../checks/refrigerant';
+import { dayOf, daysAfter, type Day } from '../days';
+import { groupBy } from '../groupBy';
 import { turningYears } from '../timing/bar';
 import type { Timed } from '../timing/timing';
-import { yearsBetween } from '../years';
 
-const REMINDER_YEARS = 10;
+const MOST_THAT_IOS_KEEPS = 64;
+const YEARS_AHEAD = 10;
+const WARRANTY_NOTICE_DAYS = 30;
 
-interface Reminder {
-  date: Date;
+export type ReminderType = 'yearly' | 'warranty' | 'refrigerant';
+
+export interface Reminder {
+  type: ReminderType;
+  day: Day;
   itemCount: number;
 }
 
-// Mid-morning on 5 January, local time: just after the New Year holidays.
-const reminderDate = (year: number) => new Date(year, 0, 5, 10);
+/** Mid-morning, where the phone is. */
+export const timeOf = ({ day }: Reminder) => new Date(`${day}T10:00:00`);
 
-/** One reminder for each of the next ten Januaries in which a bar turns Consider soon or Past. */
+/** The soonest first. Today's stays in after its hour, because Android's alarms can come late. */
 export function planReminders(items: readonly Timed[], now: Date): Reminder[] {
-  const itemCounts = new Map<number, number>();
-  for (const { use, parts } of items) {
-    const years = new Set([
-      ...(use ? turningYears(use) : []),
-      ...(parts ? turningYears(parts) : []),
-    ]);
-    for (const year of years) itemCounts.set(year, (itemCounts.get(year) ?? 0) + 1);
-  }
+  const today = dayOf(now);
+  const years = items
+    .flatMap(eventfulYears)
+    .filter((year) => year <= now.getFullYear() + YEARS_AHEAD);
+  const warrantyEnds = items.flatMap(({ item }) => item.warrantyEnd ?? []);
+  const checkDays = items.flatMap(({ item }) => nextRefrigerantCheck(item) ?? []);
 
-  const thisYear = now.getFullYear();
-  const firstYear = reminderDate(thisYear) > now ? thisYear : thisYear + 1;
-  return yearsBetween(firstYear, firstYear + REMINDER_YEARS - 1)
-    .map((year) => ({ date: reminderDate(year), itemCount: itemCounts.get(year) ?? 0 }))
-    .filter(({ itemCount }) => itemCount > 0);
+  return [
+    // Just after the New Year holidays.
+    ...counted('yearly', years, (year) => `${year}-01-05`),
+    ...counted('warranty', warrantyEnds, (end) => daysAfter(end, -WARRANTY_NOTICE_DAYS)),
+    ...counted('refrigerant', checkDays, (day) => day),
+  ]
+    .filter(({ day }) => day >= today)
+    .sort((a, b) => Date.parse(a.day) - Date.parse(b.day))
+    .slice(0, MOST_THAT_IOS_KEEPS);
+}
+
+function counted<Event>(
+  type: ReminderType,
+  events: Event[],
+  dayFor: (event: Event) => Day,
+): Reminder[] {
+  return [...groupBy(events, (event) => event)].map(([event, alike]) => ({
+    type,
+    day: dayFor(event),
+    itemCount: alike.length,
+  }));
+}
+
+/** The years in which the item's status changes, or its replacement falls due. */
+function eventfulYears({ use, parts, next }: Timed): number[] {
+  const turns = [use, parts].filter((bar) => bar !== null).map(turningYears);
+  // An item takes the worse of its two statuses, so only the first bar to turn changes it.
+  const statusChanges =
+    turns.length === 0
+      ? []
+      : [Math.min(...turns.map(([soon]) => soon)), Math.min(...turns.map(([, past]) => past))];
+  const fallsDue = next && !next.isOverdue ? [next.year] : [];
+  return [...new Set([...statusChanges, ...fallsDue])];
 }

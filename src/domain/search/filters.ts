@@ -1,4 +1,5 @@
 import type { Catalog } from '../../catalog/createCatalog';
+import { isAt, type PlaceChoice } from '../item/places';
 import type { Timed } from '../timing/timing';
 
 export const SCOPES = ['all', 'household', 'commercial'] as const;
@@ -12,7 +13,7 @@ export function inScope(items: readonly Timed[], scope: Scope, catalog: Catalog)
   return items.filter(({ item }) => scopeOf(item.kindId) === scope);
 }
 
-/** A null place stands for every place. */
-export function atPlace(items: readonly Timed[], place: string | null): readonly Timed[] {
-  return place === null ? items : items.filter(({ item }) => item.place === place);
+export function atPlace(items: readonly Timed[], place: PlaceChoice): readonly Timed[] {
+  const isThere = isAt(place);
+  return items.filter(({ item }) => isThere(item));
 }

@@ -1,4 +1,5 @@
 import { aTimedItem, catalog } from '../../../test/builders';
+import type { Item } from '../item/item';
 import { indexItems } from './indexItems';
 import { search } from './matching';
 
@@ -35,6 +36,32 @@ test('ー is a letter, so ソニー does not find パナソニック', () => {
 
 test.each(['.', '(', '[a-z]', '\\', '*', '^', 'x|'])('the query %s is only text', (query) => {
   expect(search(index, query)).toEqual([]);
+});
+
+function finds(query: string, details: Partial<Item>): boolean {
+  return search(indexItems([aTimedItem(details)], catalog), query).length > 0;
+}
+
+test.each([
+  ['creme', { name: 'Crème' }],
+  ["mum's", { name: 'Mum’s' }],
+  ['ひたち', { makerId: 'hitachi' }],
+  ['iPhone', { kindId: 'smartphone', makerId: 'apple' }],
+])('%s finds %j', (query, details) => {
+  expect(finds(query, details)).toBe(true);
+});
+
+test.each([
+  ['iPhone', { kindId: 'smartphone', makerId: 'samsung' }],
+  ['iPhone', { kindId: 'computer', makerId: 'apple' }],
+  ['テレビ', { kindId: 'intercom' }],
+  ['カス', { kindId: 'gas-stove' }],
+])('%s does not find %j', (query, details) => {
+  expect(finds(query, details)).toBe(false);
+});
+
+test('a very long word finds nothing, without an error', () => {
+  expect(search(index, 'あ'.repeat(100_000))).toEqual([]);
 });
 
 test('every word of a search has to match', () => {

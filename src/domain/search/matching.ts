@@ -1,35 +1,40 @@
 import { DASHES } from '../item/typedText';
 
-const KANA = /[ぁ-ゖァ-ヶ]/g;
+const APOSTROPHES = /[‘’ʼ`´′]/g;
+const LATIN_ACCENTS = /[\u0300-\u036f]/g;
+const HIRAGANA = /[ぁ-ゖ]/g;
 const HIRAGANA_TO_KATAKANA = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-const PATTERN_SYNTAX = /[\\^$.*+?()[\]{}|]/g;
 
-/** Removes the width, case and dashes that a search ignores. */
-export function foldForSearch(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(DASHES, '');
-}
+const katakanaOf = (letter: string) =>
+  String.fromCharCode(letter.charCodeAt(0) + HIRAGANA_TO_KATAKANA);
 
-// Letting the query match both kinds of kana is far cheaper than converting every item's text.
-function patternFor(word: string): RegExp {
-  return new RegExp(word.replace(PATTERN_SYNTAX, '\\$&').replace(KANA, eitherKana));
-}
-
-function eitherKana(letter: string): string {
-  const shift = letter < 'ァ' ? HIRAGANA_TO_KATAKANA : -HIRAGANA_TO_KATAKANA;
-  return `[${letter}${String.fromCharCode(letter.charCodeAt(0) + shift)}]`;
+/** Removes what a search ignores: width, case, accents, dashes, and which kana or apostrophe. */
+export function fold(text: string): string {
+  return text
+    .replace(APOSTROPHES, "'")
+    .normalize('NFKD')
+    .replace(LATIN_ACCENTS, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(DASHES, '')
+    .replace(HIRAGANA, katakanaOf);
 }
 
 export interface Searchable<Value> {
   value: Value;
+  /** Any part of this finds the value. */
   foldedText: string;
+  /** These find it only when typed whole. */
+  foldedWords?: readonly string[];
 }
 
-/** The values whose text holds every word of the query. */
+/** The values that every word of the query finds. */
 export function search<Value>(entries: readonly Searchable<Value>[], query: string): Value[] {
   let found = entries;
-  for (const word of foldForSearch(query).trim().split(/\s+/)) {
-    const pattern = patternFor(word);
-    found = found.filter((entry) => pattern.test(entry.foldedText));
+  for (const word of fold(query).trim().split(/\s+/)) {
+    found = found.filter(
+      (entry) => entry.foldedText.includes(word) || entry.foldedWords?.includes(word),
+    );
   }
   return found.map((entry) => entry.value);
 }
@@ -38,5 +43,5 @@ export function indexByNames<Value>(
   values: readonly Value[],
   namesOf: (value: Value) => string[],
 ): Searchable<Value>[] {
-  return values.map((value) => ({ value, foldedText: foldForSearch(namesOf(value).join(' ')) }));
+  return values.map((value) => ({ value, foldedText: fold(namesOf(value).join(' ')) }));
 }

@@ -122,8 +122,15 @@ describe('soonest first', () => {
     expect(soonestFirst([later, sooner])).toEqual([sooner, later]);
   });
 
+  test('puts items with a use bar first, so that an old iron does not outrank the water heater', () => {
+    const iron = aTimedItem({ kindId: 'iron', purchaseYear: 2000 });
+    const heater = aTimedItem({ kindId: 'gas-water-heater', purchaseYear: 2016 });
+
+    expect(soonestFirst([iron, heater])).toEqual([heater, iron]);
+  });
+
   test('goes by the parts bar where there is no use bar', () => {
-    const later = aTimedItem({ customUseYears: 12 });
+    const later = aTimedItem({ kindId: 'fryer', customPartsYears: 12 });
     const sooner = aTimedItem({ kindId: 'fryer', customPartsYears: 11 });
 
     expect(soonestFirst([later, sooner])).toEqual([sooner, later]);

@@ -1,6 +1,7 @@
 import type { Catalog, KindFigures } from '../../catalog/createCatalog';
 import type { Figure } from '../../catalog/types';
 import type { Item, ItemDetails } from '../item/item';
+import { nextReplacement, type NextReplacement } from '../plan/nextReplacement';
 import { createBar, type Bar, type BarStatus } from './bar';
 
 export const BAR_NAMES = ['use', 'parts'] as const;
@@ -13,8 +14,7 @@ export interface Timed<Subject extends ItemDetails = Item> {
   item: Subject;
   use: Bar | null;
   parts: Bar | null;
-  /** The bar that purchases are planned by. */
-  planning: Bar | null;
+  next: NextReplacement | null;
   status: ItemStatus;
 }
 
@@ -30,7 +30,7 @@ export function timeItem<Subject extends ItemDetails>(
     item,
     use,
     parts,
-    planning: use ?? parts,
+    next: nextReplacement(item, use, currentYear),
     status: worseStatus(use?.status, parts?.status),
   };
 }
