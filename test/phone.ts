@@ -2,12 +2,14 @@ import { strFromU8, strToU8 } from 'fflate';
 import initSqlJs from 'sql.js';
 import { bundledCatalog } from '../src/catalog/bundledCatalog';
 import type { Item } from '../src/domain/item/item';
+import { photoUrisOf } from '../src/domain/item/photos';
 import type { Question, ScheduledNotification, Services } from '../src/services/types';
-import { readItems, writeItems } from '../src/storage/itemTable';
-import { migrate } from '../src/storage/migrations';
+import { readItems } from '../src/storage/itemTable';
 import { photoPath } from '../src/storage/photoFiles';
+import { readSavings } from '../src/storage/savingsTable';
 import { nextId, NOW } from './builders';
 import { fakeLabelReader } from './standIns/fakeLabelReader';
+import { fillDatabase } from './standIns/fillDatabase';
 import { createMemoryArchives } from './standIns/memoryArchives';
 import { createMemoryDatabase } from './standIns/memoryDatabase';
 import {
@@ -17,6 +19,7 @@ import {
   readFile,
   type Disk,
 } from './standIns/memoryFiles';
+import { TypedDayPicker } from './standIns/TypedDayPicker';
 
 interface OutsideFile {
   name: string;
@@ -33,52 +36,62 @@ const createOutside = () => ({
   picksAFolder: true,
   fileToPick: null as Uint8Array | null,
   clipboard: '',
+  pendingPicture: null as string | null,
 
   questions: [] as Question[],
   openedUrls: [] as string[],
   savedFiles: [] as OutsideFile[],
   sharedFiles: [] as OutsideFile[],
   schedule: [] as ScheduledNotification[],
+  printed: [] as string[],
+  dialled: [] as string[],
+  logged: [] as unknown[],
   settingsOpened: false,
 });
 
 const ANDROID_CLIPBOARD_LIMIT = 500_000;
 
-/** A phone that already holds `items`. The file of each one's photo contains its own name. */
+/** A phone that already holds `items`. The file of each of their photos contains its own name. */
 export async function aPhone(items: Item[] = [], overrides: Partial<Services> = {}) {
+  const sqlJs = await initSqlJs();
   const disk: Disk = new Map();
   const outside = createOutside();
-  const database = createMemoryDatabase(await initSqlJs());
+  let database = createMemoryDatabase(sqlJs);
 
-  if (items.length > 0) {
-    await migrate(database);
-    await writeItems(database, { saved: items, removedIds: [] });
-  }
-  for (const { photoUri } of items) {
-    if (photoUri !== null) disk.set(photoPath(photoUri), strToU8(photoUri));
-  }
+  if (items.length > 0) await fillDatabase(database, { items, savings: [] });
+  for (const photoUri of photoUrisOf(items)) disk.set(photoPath(photoUri), strToU8(photoUri));
 
   const services: Services = {
     ...standIns(disk, outside),
     openDatabase: async () => database,
+    async setDatabaseAside(folder) {
+      disk.set(`${folder}/planner.sqlite`, database.toFile());
+      database = createMemoryDatabase(sqlJs);
+    },
     ...overrides,
   };
-  const photoOf = ({ photoUri }: Item) =>
-    photoUri && strFromU8(readFile(disk, photoPath(photoUri)));
 
   return {
     services,
     outside,
-    database,
     disk,
+    get database() {
+      return database;
+    },
+    /** Takes effect at the next start. */
+    changeDatabaseFile(change: (file: Uint8Array) => Uint8Array) {
+      database = createMemoryDatabase(sqlJs, change(database.toFile()));
+    },
     storedItems: () => readItems(database),
-    /**
-     * The stored items, with each `photoUri` swapped for what its file contains. A test's photo
-     * contains its first name, so this traces it through every copy and renaming.
-     */
-    itemsWithPhotoContents: async () =>
-      (await readItems(database)).map((item) => ({ ...item, photoUri: photoOf(item) })),
-    photoFiles: () => filesUnder(disk, 'documents/photos'),
+    storedData: async () => ({
+      items: await readItems(database),
+      savings: await readSavings(database),
+    }),
+    /** What each photo file contains, in alphabetical order. */
+    photos: () =>
+      filesUnder(disk, 'documents/photos')
+        .map((name) => strFromU8(readFile(disk, `documents/photos/${name}`)))
+        .sort(),
     scratchFiles: () => filesUnder(disk, 'scratch'),
   };
 }
@@ -88,7 +101,7 @@ export type Phone = Awaited<ReturnType<typeof aPhone>>;
 function standIns(
   disk: Disk,
   outside: ReturnType<typeof createOutside>,
-): Omit<Services, 'openDatabase'> {
+): Omit<Services, 'openDatabase' | 'setDatabaseAside'> {
   const fileAt = (path: string) => ({ name: fileNameOf(path), bytes: readFile(disk, path) });
 
   return {
@@ -103,7 +116,21 @@ function standIns(
     async openPhoneSettings() {
       outside.settingsOpened = true;
     },
-    logError: () => undefined,
+    async dial(number) {
+      outside.dialled.push(number);
+    },
+    logError(error) {
+      outside.logged.push(error);
+    },
+    DayPicker: TypedDayPicker,
+    printer: {
+      async print(html) {
+        outside.printed.push(html);
+      },
+      async writePdf(html, target) {
+        disk.set(target, strToU8(html));
+      },
+    },
     files: createMemoryFiles(disk),
     archives: createMemoryArchives(disk),
     labelReader: fakeLabelReader([]),
@@ -113,11 +140,17 @@ function standIns(
         disk.set(target, strToU8(`${source} picture, at most ${maxSide} px`));
         return 'picked';
       },
+      async recover(target) {
+        if (outside.pendingPicture !== null) disk.set(target, strToU8(outside.pendingPicture));
+        return outside.pendingPicture !== null;
+      },
     },
     documents: {
-      async pick(target) {
-        if (outside.fileToPick) disk.set(target, outside.fileToPick);
-        return outside.fileToPick !== null;
+      async pick(target, maxBytes) {
+        if (outside.fileToPick === null) return 'cancelled';
+        if (outside.fileToPick.length > maxBytes) return 'too-large';
+        disk.set(target, outside.fileToPick);
+        return 'picked';
       },
       async saveToFolder(file) {
         if (outside.picksAFolder) outside.savedFiles.push(fileAt(file));
@@ -141,6 +174,7 @@ function standIns(
       },
     },
     notifications: {
+      pausesUnusedApps: false,
       isAllowed: async () => outside.notificationsAllowed,
       requestPermission: async () => outside.notificationsAllowed,
       async replaceSchedule(schedule) {

@@ -11,6 +11,10 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+
 // Reanimated's own mock lacks this hook, which sonner-native calls.
 jest.mock('react-native-reanimated/mock', () => ({
   __esModule: true,

@@ -1,7 +1,9 @@
+import type { AppPath, Services } from './types';
+
 /**
- * Waits for the removal of files that nothing uses any more. Its failure must not fail work that
- * has already succeeded, and the next start removes whatever is left.
+ * Removes a file or folder that nothing uses any more. A failure is only logged: it must not fail
+ * work that has already succeeded, and the next start removes whatever is left.
  */
-export async function tidyUp(removal: Promise<void>): Promise<void> {
-  await removal.catch(() => undefined);
+export function tidyUp({ files, logError }: Services, path: AppPath): Promise<void> {
+  return files.remove(path).catch(logError);
 }

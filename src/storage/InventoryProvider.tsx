@@ -2,13 +2,11 @@ import { createContext, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { soonestFirst } from '../domain/timing/order';
 import { timeItemsInUse, type Timed } from '../domain/timing/timing';
-import { useServices } from '../services/ServicesContext';
+import { useCurrentYear } from '../services/Clock';
 import { useProvided } from '../services/useProvided';
-import { useReadOnOpen } from '../services/useReadOnOpen';
 import type { Inventory } from './createInventory';
 
 const InventoryContext = createContext<Inventory | null>(null);
-const CurrentYearContext = createContext<number | null>(null);
 const ItemsInUseContext = createContext<readonly Timed[] | null>(null);
 
 export function InventoryProvider({
@@ -18,7 +16,7 @@ export function InventoryProvider({
   inventory: Inventory;
   children: ReactNode;
 }) {
-  const currentYear = useReadOnOpen(useServices().now).getFullYear();
+  const currentYear = useCurrentYear();
   const items = useStore(inventory.state, (state) => state.items);
   const itemsInUse = useMemo(
     () => soonestFirst(timeItemsInUse(items, inventory.catalog, currentYear)),
@@ -27,22 +25,20 @@ export function InventoryProvider({
 
   return (
     <InventoryContext value={inventory}>
-      <CurrentYearContext value={currentYear}>
-        <ItemsInUseContext value={itemsInUse}>{children}</ItemsInUseContext>
-      </CurrentYearContext>
+      <ItemsInUseContext value={itemsInUse}>{children}</ItemsInUseContext>
     </InventoryContext>
   );
 }
 
 export const useInventory = () => useProvided(InventoryContext);
 export const useCatalog = () => useInventory().catalog;
-export const useCurrentYear = () => useProvided(CurrentYearContext);
 export const useSettings = () => useStore(useInventory().state, (state) => state.settings);
+export const useSavings = () => useStore(useInventory().state, (state) => state.savings);
 
 /** Every item in order of entry, replaced ones included. */
 export const useItems = () => useStore(useInventory().state, (state) => state.items);
 
-export const useItem = (id: string | undefined) => useItems().find((item) => item.id === id);
+export const useItem = (id: string | null | undefined) => useItems().find((item) => item.id === id);
 
 /** The items not yet replaced, with their bars, soonest first. */
 export const useItemsInUse = () => useProvided(ItemsInUseContext);

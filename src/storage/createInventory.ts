@@ -1,133 +1,137 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 import type { Catalog } from '../catalog/createCatalog';
-import { applyChanges, reverseChanges, type Changes } from '../domain/item/changes';
-import { nextUpdatedAt, type Item, type ItemDetails } from '../domain/item/item';
+import { editTime } from '../domain/editTimes';
+import type { Changes } from '../domain/item/changes';
+import type { Item, ItemDetails, Photo, RecordDetails } from '../domain/item/item';
+import { keepPhotos } from '../domain/item/photos';
+import type { PlaceChoice } from '../domain/item/places';
+import { successorOf } from '../domain/plan/history';
+import { withSaving } from '../domain/plan/savings';
 import { createQueue } from '../services/createQueue';
-import { tidyUp } from '../services/tidyUp';
-import type { AppPath, Database, OnProgress, Services } from '../services/types';
-import { writeItems } from './itemTable';
-import { photoPath, photoUriFor, removeUnusedPhotos } from './photoFiles';
+import type { Database, Services } from '../services/types';
+import { createCommit, type InventoryState, type NewPhotos } from './createCommit';
+import { removeUnnamed, storedPhotos } from './photoFiles';
 import { settingsCommands, type Settings } from './settingsTable';
 
-export interface InventoryState {
-  /** In order of entry, replaced items included. */
-  items: readonly Item[];
-  settings: Settings;
-}
+export type Inventory = ReturnType<typeof createInventory>;
 
-/** An item to save, and the picture to copy in as its photo, if it gets a new one. */
-interface ItemWrite {
-  item: Item;
-  newPhoto: AppPath | null;
-}
-
-export type PhotoChoice = 'unchanged' | 'removed' | { picked: AppPath };
-
-/** The user's data. Memory changes only after the database has, so a rejection changes nothing. */
-export interface Inventory {
-  catalog: Catalog;
-  state: StoreApi<InventoryState>;
-  /** Gives the new item's id. */
-  add: (details: ItemDetails, photo: PhotoChoice) => Promise<string>;
-  update: (item: Item, details: Partial<ItemDetails>, photo: PhotoChoice) => Promise<void>;
-  remove: (item: Item) => Promise<void>;
-  /** Deletes no photo of this phone's, so that `undo` can bring every item back whole. */
-  importItems: (
-    writes: ItemWrite[],
-    removedIds: string[],
-    onProgress: OnProgress,
-  ) => Promise<{ undo: () => Promise<void> }>;
-  /** Deletes the photo files that no item names. Never rejects. */
-  sweepPhotos: () => Promise<void>;
-  changeSettings: (changed: Partial<Settings>) => Promise<void>;
-}
-
+/**
+ * The user's data, and every way to change it. Changes take turns, and each reads its item when
+ * its turn comes, so a screen that holds an older copy can never write that copy back.
+ */
 export function createInventory(
-  { files, newId, now }: Services,
+  services: Services,
   database: Database,
   catalog: Catalog,
   initial: InventoryState,
-): Inventory {
+) {
+  const { files, newId, now } = services;
   const state = createStore(() => initial);
-  // Without turns, a sweep could delete a photo between its copy and the write that names it.
+  const commit = createCommit(services, database, state);
   const inTurn = createQueue();
 
-  async function commit(changes: Changes) {
-    await writeItems(database, changes);
-    state.setState(({ items }) => ({ items: applyChanges(items, changes) }));
+  function current(ids: readonly string[]): Item[] {
+    const wanted = new Set(ids);
+    const items = state.getState().items.filter(({ id }) => wanted.has(id));
+    if (items.length < wanted.size) throw new Error('The item has been deleted');
+    return items;
   }
 
-  async function removePhoto(photoUri: string | null) {
-    if (photoUri !== null) await tidyUp(files.remove(photoPath(photoUri)));
-  }
+  const rewrite = (ids: readonly string[], change: (item: Item) => Item) =>
+    inTurn(() => commit({ saved: current(ids).map(change) }));
 
-  // Photos go in first, under new names, so a failure at any point leaves the old data whole.
-  async function commitWithPhotos(
-    writes: ItemWrite[],
-    removedIds: string[],
-    onProgress?: OnProgress,
-  ): Promise<Changes> {
-    const saved: Item[] = [];
-    const copied: string[] = [];
-    try {
-      for (const { item, newPhoto } of writes) {
-        if (newPhoto === null) {
-          saved.push(item);
-          continue;
-        }
-        const photoUri = photoUriFor(newId());
-        copied.push(photoUri);
-        await files.copy(newPhoto, photoPath(photoUri));
-        saved.push({ ...item, photoUri });
-        onProgress?.(saved.length / writes.length);
-      }
-      await commit({ saved, removedIds });
-      return { saved, removedIds };
-    } catch (error) {
-      await Promise.all(copied.map(removePhoto));
-      throw error;
-    }
-  }
+  const edited = <Value extends { updatedAt: string }>(
+    value: Value,
+    changes: Partial<NoInfer<Value>>,
+  ) => ({
+    ...value,
+    ...changes,
+    updatedAt: editTime(now(), value),
+  });
 
-  async function save(item: Item, photo: PhotoChoice) {
-    if (photo === 'unchanged') return commit({ saved: [item], removedIds: [] });
-
-    const newPhoto = photo === 'removed' ? null : photo.picked;
-    await commitWithPhotos([{ item: { ...item, photoUri: null }, newPhoto }], []);
-    await removePhoto(item.photoUri);
+  function newItem(details: ItemDetails): Item {
+    const createdAt = editTime(now());
+    return {
+      ...details,
+      id: newId(),
+      otherPhotos: [],
+      records: [],
+      createdAt,
+      updatedAt: createdAt,
+    };
   }
 
   return {
     catalog,
     state,
 
-    add: (details, photo) =>
-      inTurn(async () => {
-        const id = newId();
-        const createdAt = now().toISOString();
-        await save({ id, ...details, photoUri: null, createdAt, updatedAt: createdAt }, photo);
-        return id;
+    async add(details: ItemDetails): Promise<Item> {
+      const item = newItem(details);
+      await inTurn(() => commit({ saved: [item] }));
+      return item;
+    },
+
+    async addAll(details: readonly ItemDetails[]): Promise<Item[]> {
+      const items = details.map(newItem);
+      await inTurn(() => commit({ saved: items }));
+      return items;
+    },
+
+    update: (id: string, changes: Partial<ItemDetails>) =>
+      rewrite([id], (item) => edited(item, changes)),
+
+    remove: (ids: readonly string[]) => inTurn(() => commit({ removedIds: ids })),
+
+    /** Returns an item from the history. Its successor is deleted, or stays as an item of its own. */
+    bringBack: (id: string, successorFate: 'keep' | 'delete') =>
+      inTurn(() => {
+        const restored = current([id]).map((item) => edited(item, { replacedYear: null }));
+        const successor = successorOf(id, state.getState().items);
+        if (successor === null) return commit({ saved: restored });
+        return successorFate === 'delete'
+          ? commit({ saved: restored, removedIds: [successor.id] })
+          : commit({ saved: [...restored, edited(successor, { predecessorId: null })] });
       }),
 
-    update: (item, details, photo) =>
-      inTurn(() => save({ ...item, ...details, updatedAt: nextUpdatedAt(item, now()) }, photo)),
+    /** Gives each of the items a record of its own, in one transaction. */
+    addRecord: (ids: readonly string[], details: RecordDetails) =>
+      rewrite(ids, (item) => ({
+        ...item,
+        records: [...item.records, { id: newId(), ...details, updatedAt: editTime(now()) }],
+      })),
 
-    remove: (item) =>
-      inTurn(async () => {
-        await commit({ saved: [], removedIds: [item.id] });
-        await removePhoto(item.photoUri);
-      }),
+    updateRecord: (id: string, recordId: string, details: RecordDetails) =>
+      rewrite([id], (item) => ({
+        ...item,
+        records: item.records.map((record) =>
+          record.id === recordId ? edited(record, details) : record,
+        ),
+      })),
 
-    importItems: (writes, removedIds, onProgress) =>
-      inTurn(async () => {
-        const before = state.getState().items;
-        const changes = await commitWithPhotos(writes, removedIds, onProgress);
-        return { undo: () => inTurn(() => commit(reverseChanges(before, changes))) };
-      }),
+    removeRecord: (id: string, recordId: string) =>
+      rewrite([id], (item) => ({
+        ...item,
+        records: item.records.filter((record) => record.id !== recordId),
+      })),
 
-    sweepPhotos: () => tidyUp(inTurn(() => removeUnusedPhotos(files, state.getState().items))),
+    addPhoto: (id: string, photo: Photo) =>
+      rewrite([id], (item) => ({ ...item, otherPhotos: [...item.otherPhotos, photo] })),
 
-    changeSettings: (changed) =>
+    removePhoto: (id: string, photoUri: string) =>
+      rewrite([id], (item) => keepPhotos(item, (uri) => uri !== photoUri)),
+
+    setSaving: (place: PlaceChoice, yen: number) =>
+      inTurn(() => commit({ savings: withSaving(state.getState().savings, place, yen, now()) })),
+
+    applyImport: (changes: Changes, photos?: NewPhotos) => inTurn(() => commit(changes, photos)),
+
+    /** Deletes the photo files that no item names. */
+    sweepPhotos: () =>
+      inTurn(async () =>
+        removeUnnamed(services, [...(await storedPhotos(files))], state.getState().items),
+      ),
+
+    changeSettings: (changed: Partial<Settings>) =>
       inTurn(async () => {
         await database.executeBatch(settingsCommands(changed));
         state.setState(({ settings }) => ({ settings: { ...settings, ...changed } }));

@@ -1,48 +1,65 @@
-import { parseExport, type Rejection, type SkippedItem } from '../domain/transfer/parseExport';
-import { planImport, type ImportMode, type ImportPlan } from '../domain/transfer/planImport';
-import type { Files, OnProgress } from '../services/types';
+import { parseExport, type Rejection } from '../domain/transfer/parseExport';
+import type { ImportPlan, Incoming } from '../domain/transfer/planImport';
+import { inHalves } from '../services/inHalves';
+import { tidyUp } from '../services/tidyUp';
+import type { AppPath, OnProgress, Services } from '../services/types';
 import type { ImportSource } from './backupFile';
 import type { Inventory } from './createInventory';
-import { storedPhotos } from './photoFiles';
+import { pruneUndoCopies, writeUndoCopy, type UndoCopy } from './undoCopies';
 
-/** What the preview shows is what `applyImport` writes, so the two cannot disagree. */
-export interface ImportPreview {
-  itemCount: number;
-  skipped: SkippedItem[];
-  plans: Record<ImportMode, ImportPlan>;
-  photos: ImportSource['photos'];
+/** An export that has been read and checked, and waits for the user's choice. */
+export interface PendingImport {
+  incoming: Incoming;
+  /** Where its photos lie, if it is a backup. */
+  folder: AppPath | null;
 }
 
-export async function previewImport(
-  { text, photos }: ImportSource,
-  { catalog, state }: Pick<Inventory, 'catalog' | 'state'>,
-  files: Files,
+export function readImport(
+  { text, backup }: ImportSource,
+  kindIds: ReadonlySet<string>,
   currentYear: number,
-): Promise<{ ok: true; preview: ImportPreview } | { ok: false; reason: Rejection }> {
-  const parsed = parseExport(text, catalog.kindIds, currentYear);
+): ({ ok: true } & PendingImport) | { ok: false; reason: Rejection } {
+  const parsed = parseExport(text, kindIds, currentYear);
   if (!parsed.ok) return parsed;
 
-  const { items, skipped } = parsed;
-  const incoming = { items, skipped, photos: new Set(photos.keys()) };
-  const phone = { items: state.getState().items, photos: await storedPhotos(files) };
-  const plans = {
-    merge: planImport(phone, incoming, 'merge'),
-    replace: planImport(phone, incoming, 'replace'),
+  const { items, savings, skipped } = parsed;
+  return {
+    ok: true,
+    incoming: { items, savings, skipped, photos: backup?.photos ?? null },
+    folder: backup?.folder ?? null,
   };
-  return { ok: true, preview: { itemCount: items.length, skipped, plans, photos } };
 }
 
+/** Writes the very plan that the preview showed, so the two cannot disagree. */
 export function applyImport(
-  { plans, photos }: ImportPreview,
-  mode: ImportMode,
   inventory: Inventory,
+  { folder }: PendingImport,
+  { changes, newPhotos }: ImportPlan,
   onProgress: OnProgress,
-) {
-  const { added, updated, removed } = plans[mode];
-  const writes = [...added, ...updated].map(({ item, incomingPhoto }) => ({
-    item,
-    newPhoto: incomingPhoto === null ? null : (photos.get(incomingPhoto) ?? null),
-  }));
-  const removedIds = removed.map((item) => item.id);
-  return inventory.importItems(writes, removedIds, onProgress);
+): Promise<void> {
+  return inventory.applyImport(
+    changes,
+    folder ? { folder, photoUris: newPhotos, onProgress } : undefined,
+  );
+}
+
+/** Imports only once there is a copy to go back to, and gives that copy. */
+export async function importWithUndo(
+  services: Services,
+  inventory: Inventory,
+  pending: PendingImport,
+  plan: ImportPlan,
+  onProgress: OnProgress,
+): Promise<UndoCopy> {
+  const [onCopying, onImporting] = inHalves(onProgress);
+  const copy = await writeUndoCopy(services, inventory.state.getState(), onCopying);
+  try {
+    await applyImport(inventory, pending, plan, onImporting);
+  } catch (error) {
+    // Nothing changed, and a needless copy would push out one that matters.
+    await tidyUp(services, copy.path);
+    throw error;
+  }
+  await pruneUndoCopies(services).catch(services.logError);
+  return copy;
 }

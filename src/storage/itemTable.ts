@@ -3,7 +3,12 @@ import { ITEM_FIELDS, type Item } from '../domain/item/item';
 import type { Database, SqlCommand } from '../services/types';
 
 /** The table is STRICT, so SQLite itself holds each column to this type. */
-type ItemRow = Omit<Item, 'purchaseApprox'> & { purchaseApprox: number };
+type ItemRow = Omit<Item, 'purchaseApprox' | 'checksOff' | 'otherPhotos' | 'records'> & {
+  purchaseApprox: number;
+  checksOff: number;
+  otherPhotos: string;
+  records: string;
+};
 
 const SAVE_ITEM = `
   INSERT INTO items (${ITEM_FIELDS.join(', ')})
@@ -12,10 +17,19 @@ const SAVE_ITEM = `
 
 export const rowOf = (item: Item): ItemRow => ({
   ...item,
-  purchaseApprox: item.purchaseApprox ? 1 : 0,
+  purchaseApprox: Number(item.purchaseApprox),
+  checksOff: Number(item.checksOff),
+  otherPhotos: JSON.stringify(item.otherPhotos),
+  records: JSON.stringify(item.records),
 });
 
-const itemOf = (row: ItemRow): Item => ({ ...row, purchaseApprox: row.purchaseApprox === 1 });
+const itemOf = (row: ItemRow): Item => ({
+  ...row,
+  purchaseApprox: row.purchaseApprox === 1,
+  checksOff: row.checksOff === 1,
+  otherPhotos: JSON.parse(row.otherPhotos) as Item['otherPhotos'],
+  records: JSON.parse(row.records) as Item['records'],
+});
 
 /** In order of entry. */
 export async function readItems(database: Pick<Database, 'execute'>): Promise<Item[]> {
@@ -23,15 +37,11 @@ export async function readItems(database: Pick<Database, 'execute'>): Promise<It
   return (rows as ItemRow[]).map(itemOf);
 }
 
-export async function writeItems(
-  database: Database,
-  { saved, removedIds }: Changes,
-): Promise<void> {
-  const commands = [
+export function itemCommands({ saved = [], removedIds = [] }: Changes): SqlCommand[] {
+  return [
     ...removedIds.map((id): SqlCommand => ['DELETE FROM items WHERE id = ?', [id]]),
     ...saved
       .map(rowOf)
       .map((row): SqlCommand => [SAVE_ITEM, ITEM_FIELDS.map((field) => row[field])]),
   ];
-  if (commands.length > 0) await database.executeBatch(commands);
 }

@@ -1,9 +1,13 @@
 import type { Item } from '../domain/item/item';
-import type { AppPath, Files } from '../services/types';
+import { photoUrisOf } from '../domain/item/photos';
+import { tidyUp } from '../services/tidyUp';
+import type { AppPath, Files, Services } from '../services/types';
+
+/** Where a picture waits, under the name that it will keep, until an item is saved with it. */
+export const PICKED_FOLDER = 'scratch/picked';
 
 export const photoPath = (photoUri: string): AppPath => `documents/${photoUri}`;
-
-export const photoUriFor = (fileId: string) => `photos/${fileId}.jpg`;
+export const pickedPath = (photoUri: string): AppPath => `${PICKED_FOLDER}/${photoUri}`;
 
 /** The `photoUri` of every photo file on this phone. */
 export async function storedPhotos(files: Files): Promise<Set<string>> {
@@ -11,9 +15,15 @@ export async function storedPhotos(files: Files): Promise<Set<string>> {
   return new Set(names.map((name) => `photos/${name}`));
 }
 
-export async function removeUnusedPhotos(files: Files, items: readonly Item[]): Promise<void> {
-  const used = new Set(items.map((item) => item.photoUri));
-  for (const photoUri of await storedPhotos(files)) {
-    if (!used.has(photoUri)) await files.remove(photoPath(photoUri));
+/** Deletes those of the photos that none of the items names. */
+export async function removeUnnamed(
+  services: Services,
+  photoUris: string[],
+  items: readonly Item[],
+): Promise<void> {
+  if (photoUris.length === 0) return;
+  const named = photoUrisOf(items);
+  for (const photoUri of photoUris) {
+    if (!named.has(photoUri)) await tidyUp(services, photoPath(photoUri));
   }
 }

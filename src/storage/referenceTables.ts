@@ -19,19 +19,3 @@ export async function loadReferenceTables(database: Database, catalog: CatalogDa
     ...settingsCommands({ catalogVersion: catalog.version }),
   ]);
 }
-
-export async function readReferenceTables(
-  database: Database,
-): Promise<Omit<CatalogData, 'version'>> {
-  async function read<Entry>(table: (typeof TABLES)[number]): Promise<Entry[]> {
-    const { rows } = await database.execute(`SELECT json FROM ${table} ORDER BY position`);
-    return (rows as { json: string }[]).map(({ json }) => JSON.parse(json) as Entry);
-  }
-
-  return {
-    sources: await read('sources'),
-    kinds: await read('kinds'),
-    makers: await read('makers'),
-    makerPartsPeriods: await read('makerPartsPeriods'),
-  };
-}

@@ -4,17 +4,23 @@ export interface Settings {
   /** The version of the catalog that the reference tables hold. */
   catalogVersion: string | null;
   lastBackupAt: string | null;
+  lastSharedAt: string | null;
+  /** The first change since the last backup, or the time at which the user put that backup off. */
+  backupWaitingSince: string | null;
   reminderOn: boolean;
 }
 
 export const INITIAL_SETTINGS: Settings = {
   catalogVersion: null,
   lastBackupAt: null,
+  lastSharedAt: null,
+  backupWaitingSince: null,
   reminderOn: false,
 };
 
 export async function readSettings(database: Database): Promise<Settings> {
-  const { rows } = await database.execute('SELECT key, json FROM settings');
+  // No setting is worth keeping the user from their items, so a damaged one is passed over.
+  const { rows } = await database.execute('SELECT key, json FROM settings WHERE json_valid(json)');
   const stored = (rows as { key: string; json: string }[]).map(
     ({ key, json }): [string, unknown] => [key, JSON.parse(json)],
   );

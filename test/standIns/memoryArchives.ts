@@ -1,4 +1,5 @@
 import { unzipSync, zipSync } from 'fflate';
+import { cleanEntryPath } from '../../src/device/entryPath';
 import type { ArchiveEntry } from '../../src/domain/transfer/backupLayout';
 import type { Archives } from '../../src/services/types';
 import { filesUnder, readFile, type Disk } from './memoryFiles';
@@ -18,7 +19,8 @@ export function createMemoryArchives(disk: Disk): Archives {
       const entries: ArchiveEntry[] = [];
       unzipSync(readFile(disk, archive), {
         filter({ name, originalSize }) {
-          entries.push({ path: name, size: originalSize });
+          const path = cleanEntryPath(name);
+          if (!path.endsWith('/')) entries.push({ path, size: originalSize });
           return false;
         },
       });
@@ -28,11 +30,12 @@ export function createMemoryArchives(disk: Disk): Archives {
     async unzip(archive, target, entries, onProgress) {
       const unpacked = unzipSync(readFile(disk, archive), {
         filter: ({ name }) =>
-          entries.some((entry) => name === entry || name.startsWith(`${entry}/`)),
+          entries.some((entry) => `${cleanEntryPath(name)}/`.startsWith(`${entry}/`)),
       });
       for (const [name, bytes] of Object.entries(unpacked)) {
-        if (name.split('/').includes('..')) throw new Error('ERR_UNSAFE_PATH');
-        disk.set(`${target}/${name}`, bytes);
+        const path = cleanEntryPath(name);
+        if (path.split('/').includes('..')) throw new Error('ERR_UNSAFE_PATH');
+        disk.set(`${target}/${path}`, bytes);
       }
       onProgress(1);
     },

@@ -5,7 +5,7 @@ import type { Database, SqlValue } from '../../src/services/types';
 export function createMemoryDatabase(
   { Database: SqlJsDatabase }: SqlJsStatic,
   file?: Uint8Array,
-): Database {
+): Database & { toFile: () => Uint8Array } {
   const sqlite = new SqlJsDatabase(file);
 
   function run(sql: string, values: SqlValue[] = []): unknown[] {
@@ -21,9 +21,12 @@ export function createMemoryDatabase(
   }
 
   return {
+    toFile: () => sqlite.export(),
+
     async execute(sql) {
       // On a phone, a write made this way would join whatever transaction is open.
-      if (!/^(SELECT |PRAGMA \w+$)/.test(sql)) throw new Error('Write only through executeBatch');
+      if (!/^(SELECT |PRAGMA [\w()]+$)/.test(sql))
+        throw new Error('Write only through executeBatch');
       return { rows: run(sql) };
     },
 

@@ -20,18 +20,31 @@ export function filesUnder(disk: Disk, folder: string): string[] {
 export const fileNameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
 
 export function createMemoryFiles(disk: Disk): Files {
+  async function copy(from: string, to: string) {
+    if (disk.has(to)) throw new Error(`Already exists: ${to}`);
+    disk.set(to, readFile(disk, from));
+  }
+
   return {
     uri: (path) => `file:///${path}`,
     list: async (folder) => filesUnder(disk, folder),
+    size: async (file) => readFile(disk, file).length,
+    readBytes: async (file, maxBytes) => readFile(disk, file).slice(0, maxBytes),
     readText: async (file) => strFromU8(readFile(disk, file)),
 
     async writeText(file, text) {
       disk.set(file, strToU8(text));
     },
 
-    async copy(from, to) {
-      if (disk.has(to)) throw new Error(`Already exists: ${to}`);
-      disk.set(to, readFile(disk, from));
+    async writeBytes(file, bytes) {
+      disk.set(file, bytes);
+    },
+
+    copy,
+
+    async move(from, to) {
+      await copy(from, to);
+      disk.delete(from);
     },
 
     async remove(path) {
