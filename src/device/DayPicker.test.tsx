@@ -7,6 +7,7 @@ import {
   selectInDialog,
 } from '../../test/nativeModules/datePicker';
 import type { DayPickerProps } from '../services/types';
+import { TapGuardProvider } from '../ui/TapGuard';
 import { DayPicker } from './DayPicker';
 
 const onPick = jest.fn();
@@ -21,14 +22,16 @@ jest.mock('../text/TextProvider', () => ({
 }));
 
 const aPicker = (props: Partial<DayPickerProps> = {}) => (
-  <DayPicker
-    day="2026-06-15"
-    earliest="2020-01-01"
-    latest="2026-12-31"
-    onPick={onPick}
-    onCancel={onCancel}
-    {...props}
-  />
+  <TapGuardProvider>
+    <DayPicker
+      day="2026-06-15"
+      earliest="2020-01-01"
+      latest="2026-12-31"
+      onPick={onPick}
+      onCancel={onCancel}
+      {...props}
+    />
+  </TapGuardProvider>
 );
 
 /** In the phone's own time zone. */

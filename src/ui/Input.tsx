@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
+import { TextInput, useColorScheme, useWindowDimensions, type TextInputProps } from 'react-native';
 import { textStyles, useColors } from './theme';
 
 export interface InputProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'> {
@@ -9,24 +9,30 @@ export interface InputProps extends Omit<TextInputProps, 'value' | 'defaultValue
 
 /**
  * On iOS, writing a value back while the user types can break Japanese composition. So the native
- * input keeps its own text, and is made anew when `text` changes by other means than typing.
+ * input keeps its own text, and is made anew whenever that text would be wrong.
  */
 export function Input({ text, onChangeText, style, ...props }: InputProps) {
   const colors = useColors();
-  // A new theme or text size makes React Native put the initial text back, so it counts as well.
-  const look = `${colors.text} ${useWindowDimensions().fontScale}`;
-  const [native, setNative] = useState({ key: 0, initialText: text, text, look });
-  if (text !== native.text || look !== native.look) {
-    setNative({ key: native.key + 1, initialText: text, text, look });
+  const scheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
+  const [typed, setTyped] = useState(text);
+  const [made, setMade] = useState({ count: 0, text, scheme, fontScale });
+
+  const wasSetFromOutside = text !== typed;
+  // React Native puts the initial text back when an input's colour or size changes.
+  const wasRestyled = scheme !== made.scheme || fontScale !== made.fontScale;
+  if (wasSetFromOutside || wasRestyled) {
+    setTyped(text);
+    setMade({ count: made.count + 1, text, scheme, fontScale });
   }
 
   return (
     <TextInput
-      key={native.key}
-      defaultValue={native.initialText}
-      onChangeText={(typed) => {
-        setNative({ ...native, text: typed });
-        onChangeText(typed);
+      key={made.count}
+      defaultValue={made.text}
+      onChangeText={(next) => {
+        setTyped(next);
+        onChangeText(next);
       }}
       autoCorrect={false}
       placeholderTextColor={colors.muted}

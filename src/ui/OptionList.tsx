@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { useText } from '../text/TextProvider';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Divider } from './Card';
-import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 import { List } from './List';
 import { Row } from './Row';
-import { Heading } from './Text';
-import { space } from './theme';
+import { SectionTitle } from './SectionTitle';
+import { layout } from './theme';
 
 export interface Option {
   id: string;
@@ -17,29 +16,29 @@ export interface Option {
 
 interface Props {
   sections: { title: string; options: Option[] }[];
-  noMatchesHint: string;
+  /** Each new search shows its results from the top. */
+  query: string;
+  header?: ReactNode;
+  whenEmpty: ReactNode;
   onPick: (id: string) => void;
 }
 
-export function OptionList({ sections, noMatchesHint, onPick }: Props) {
-  const text = useText();
+export function OptionList({ sections, query, header, whenEmpty, onPick }: Props) {
   const titlesAndOptions = sections.flatMap(({ title, options }) =>
     options.length > 0 ? [title, ...options] : [],
   );
 
   return (
     <List
+      key={query}
       data={titlesAndOptions}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       getItemType={(entry) => typeof entry}
-      ListEmptyComponent={
-        <EmptyState icon="magnify" title={text.common.noMatches} hint={noMatchesHint} />
-      }
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={<View style={layout.stack}>{whenEmpty}</View>}
       renderItem={({ item: entry }) =>
         typeof entry === 'string' ? (
-          <Heading variant="detailStrong" color="muted" style={styles.title}>
-            {entry}
-          </Heading>
+          <SectionTitle>{entry}</SectionTitle>
         ) : (
           <View>
             <Row
@@ -55,5 +54,3 @@ export function OptionList({ sections, noMatchesHint, onPick }: Props) {
     />
   );
 }
-
-const styles = StyleSheet.create({ title: { paddingTop: space.l } });

@@ -9,30 +9,51 @@ interface Props {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  detail?: string;
+  /** A short fact on the label's own line. */
+  aside?: string | null;
+  detail?: string | null;
+  /** An answer is set in bold, and an alarm in red as well. */
+  tone?: 'plain' | 'answer' | 'alarm';
   /** Marks a row that opens a web page. */
   external?: boolean;
   disabled?: boolean;
 }
 
-export function Row({ label, onPress, icon, detail, external, disabled }: Props) {
+export function Row({
+  label,
+  onPress,
+  icon,
+  aside,
+  detail,
+  tone = 'plain',
+  external,
+  disabled,
+}: Props) {
   const text = useText();
   return (
     <Touchable
-      label={detail ? text.common.sentence([label, detail]) : label}
+      label={text.common.sentence([label, aside, detail])}
       role={external ? 'link' : 'button'}
       onPress={onPress}
       disabled={disabled}
       style={[layout.row, styles.row]}
     >
-      {icon && <Icon name={icon} />}
+      {icon && <Icon name={icon} color={tone === 'alarm' ? 'past' : 'accent'} />}
       <View style={layout.fill}>
-        <Text>{label}</Text>
-        {detail !== undefined && <Hint>{detail}</Hint>}
+        <Text>
+          <Text
+            variant={tone === 'plain' ? 'body' : 'bodyStrong'}
+            color={tone === 'alarm' ? 'past' : 'text'}
+          >
+            {label}
+          </Text>
+          {aside && ` · ${aside}`}
+        </Text>
+        {detail ? <Hint>{detail}</Hint> : null}
       </View>
       <Icon name={external ? 'open-in-new' : 'chevron-right'} size={20} color="muted" />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 52, paddingVertical: space.s } });
+const styles = StyleSheet.create({ row: { minHeight: 48, paddingVertical: space.s } });

@@ -1,37 +1,31 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, space } from './theme';
+import { layout, useColors } from './theme';
 
-/** Keeps a pushed screen or a sheet clear of the keyboard and the home bar. */
+/** Keeps a pushed screen or a sheet clear of the home bar. */
 export function Screen({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
-  const [height, setHeight] = useState(windowHeight);
-  // It ends at the window's foot, so whatever it does not fill is the header above it.
-  const distanceFromTop = windowHeight - height;
+  return <View style={[layout.fill, { paddingBottom: bottom }]}>{children}</View>;
+}
 
+/** Keeps a tab, whose title scrolls with its content, clear of the status bar. */
+export function TabScreen({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return <View style={[layout.fill, { paddingTop: top }]}>{children}</View>;
+}
+
+/** A screen's main actions. They ride up on the keyboard, which covers the home bar. */
+export function Footer({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  const colors = useColors();
   return (
-    <View
-      style={[layout.fill, { paddingBottom: bottom }]}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[layout.footer, { backgroundColor: colors.background }]}
     >
-      {/* Padding on Android too: an edge-to-edge window is not resized for the keyboard. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={distanceFromTop}
-        style={layout.fill}
-      >
-        {children}
-      </KeyboardAvoidingView>
-    </View>
+      {children}
+    </KeyboardStickyView>
   );
 }
-
-export function Footer({ children }: { children: ReactNode }) {
-  return <View style={styles.footer}>{children}</View>;
-}
-
-const styles = StyleSheet.create({
-  footer: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },
-});

@@ -15,6 +15,15 @@ export function Heading(props: Props) {
   return <Text role="heading" variant="heading" {...props} />;
 }
 
+/** A tab's title. It is already large, so it does not grow with the phone's text size. */
+export function LargeTitle({ children }: { children: string }) {
+  return (
+    <Heading variant="figure" allowFontScaling={false}>
+      {children}
+    </Heading>
+  );
+}
+
 /** Small, quiet text: a hint, a subtitle or a footnote. */
 export function Hint(props: Props) {
   return <Text variant="detail" color="muted" {...props} />;

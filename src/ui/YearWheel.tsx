@@ -10,11 +10,13 @@ export interface YearWheelProps {
   year: number | null;
   earliest: number;
   latest: number;
+  /** Leaves out "Not set", for a year that the item already has and must keep. */
+  required?: boolean;
   onChange: (year: number | null) => void;
 }
 
 /** A wheel on iOS, a list on Android. It starts empty: a year nobody chose would be invented. */
-export function YearWheel({ label, year, earliest, latest, onChange }: YearWheelProps) {
+export function YearWheel({ label, year, earliest, latest, required, onChange }: YearWheelProps) {
   const text = useText();
   const colors = useColors();
   const box = useFieldBox();
@@ -22,7 +24,8 @@ export function YearWheel({ label, year, earliest, latest, onChange }: YearWheel
   const scale = Math.min(2, useWindowDimensions().fontScale);
 
   // A year from a phone whose clock ran ahead must still show as what it is.
-  const options = [null, ...yearsBetween(earliest, Math.max(latest, year ?? latest)).reverse()];
+  const years = yearsBetween(earliest, Math.max(latest, year ?? latest)).reverse();
+  const options: (number | null)[] = required ? years : [null, ...years];
   const nameOf = (option: number | null) =>
     option === null ? text.common.noYear : text.common.year(option);
 

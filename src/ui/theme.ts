@@ -81,6 +81,8 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.s,
   },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  footer: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },
   margins: { paddingHorizontal: space.l },
   page: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.l },
 });

@@ -31,3 +31,5 @@ export function useTask() {
 
   return { run, busy, percent, reportProgress, failure, fail: setFailure };
 }
+
+export type Task = ReturnType<typeof useTask>;
