@@ -5,5 +5,9 @@ export const grouped = (value: number) => grouping.format(value);
 
 export const yen = (amount: number) => `¥${grouped(amount)}`;
 
-/** The amount in a larger unit, to one decimal place. */
-export const inUnitsOf = (unit: number, amount: number) => Math.round((amount / unit) * 10) / 10;
+/** For English: 1 year, 2 years. */
+export const counted = (count: number, noun: string) =>
+  `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** For Japanese: 2件. */
+export const ken = (count: number) => `${grouped(count)}件`;
