@@ -22,10 +22,12 @@ export const files: Files = {
 };
 
 export const documents: Documents = {
-  async pick(target) {
+  async pick(target, maxBytes) {
     const file = await chooseFile('');
-    if (file) await store(target, file);
-    return file !== null;
+    if (file === null) return 'cancelled';
+    if (file.size > maxBytes) return 'too-large';
+    await store(target, file);
+    return 'picked';
   },
   async saveToFolder(path) {
     Object.assign(document.createElement('a'), {
@@ -39,13 +41,15 @@ export const documents: Documents = {
 
 export const pictures: Pictures = {
   async pick(source, target) {
-    const picture = source === 'camera' ? await drawSamplePlate() : await chooseFile('image/*');
+    const picture =
+      source === 'camera' ? await drawLines(SAMPLE_PLATE) : await chooseFile('image/*');
     if (picture) await store(target, picture);
     return picture ? 'picked' : 'cancelled';
   },
+  recover: async () => false,
 };
 
-async function store(path: string, blob: Blob) {
+export async function store(path: string, blob: Blob) {
   disk.set(path, new Uint8Array(await blob.arrayBuffer()));
 }
 
@@ -58,7 +62,7 @@ function chooseFile(accept: string): Promise<File | null> {
   });
 }
 
-function drawSamplePlate(): Promise<Blob> {
+export function drawLines(lines: string[]): Promise<Blob> {
   const canvas = new OffscreenCanvas(1000, 500);
   const context = canvas.getContext('2d');
   if (context) {
@@ -66,7 +70,7 @@ function drawSamplePlate(): Promise<Blob> {
     context.fillRect(0, 0, canvas.width, canvas.height);
     context.fillStyle = '#1F2421';
     context.font = '48px sans-serif';
-    SAMPLE_PLATE.forEach((line, row) => context.fillText(line, 140, 135 + row * 88));
+    lines.forEach((line, row) => context.fillText(line, 140, 135 + row * 88));
   }
   return canvas.convertToBlob({ type: 'image/jpeg' });
 }

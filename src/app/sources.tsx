@@ -1,1 +1,1 @@
-export { SourcesScreen as default } from '../features/settings/SourcesScreen';
+export { SourcesScreen as default } from '../features/sources/SourcesScreen';

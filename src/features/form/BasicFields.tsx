@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useCatalog } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
-import { Button } from '../../ui/Button';
+import { Link } from '../../ui/Link';
+import { Notice } from '../../ui/Notice';
 import { SelectField } from '../../ui/SelectField';
 import { iconOf } from '../item/looks';
 import { KindSheet } from '../pickers/KindPicker';
 import { MakerField } from '../pickers/MakerField';
-import type { ConfirmedLabel } from '../scan/Review';
-import { ScanSheet } from '../scan/ScanSheet';
 import type { Form } from './useDraft';
 import { YearFields } from './YearFields';
 
@@ -15,17 +15,7 @@ export function BasicFields({ form }: { form: Form }) {
   const text = useText();
   const { draft, change, errorFor } = form;
   const kind = useCatalog().kind(draft.kindId);
-  const [sheet, setSheet] = useState<'kind' | 'scan' | null>(null);
-  const closeSheet = () => setSheet(null);
-
-  // What the label lacks must not erase what the form already has.
-  function fillFromLabel({ kindId, makerId, makerFree, model, mfgYear }: ConfirmedLabel) {
-    change({ kindId });
-    if (makerId !== null || makerFree !== '') change({ makerId, makerFree });
-    if (model !== '') change({ model });
-    if (mfgYear !== null) change({ mfgYear });
-    closeSheet();
-  }
+  const [picking, setPicking] = useState(false);
 
   return (
     <>
@@ -33,28 +23,43 @@ export function BasicFields({ form }: { form: Form }) {
         label={text.fields.kindId}
         icon={iconOf(kind)}
         value={text.catalog.kind(kind)}
-        onPress={() => setSheet('kind')}
+        onPress={() => setPicking(true)}
       />
+      <CarriedOverYears form={form} />
       <YearFields form={form} />
       <MakerField
         kindId={kind.id}
+        year={draft.mfgYear ?? draft.purchaseYear}
         value={draft}
         onChange={change}
         nameError={errorFor('makerFree')}
       />
-      <Button
-        label={text.form.scanLabel}
-        icon="line-scan"
-        look="secondary"
-        onPress={() => setSheet('scan')}
-      />
-
-      {sheet === 'kind' && (
-        <KindSheet onPick={(kindId) => change({ kindId })} onClose={closeSheet} />
-      )}
-      {sheet === 'scan' && (
-        <ScanSheet kindId={kind.id} onConfirm={fillFromLabel} onClose={closeSheet} />
+      {picking && (
+        <KindSheet
+          onPick={({ kindId, name }) => change({ kindId, name: draft.name || (name ?? '') })}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
+  );
+}
+
+/** Custom years that were typed for another kind go on overriding this one's, so they are pointed out. */
+function CarriedOverYears({ form: { draft, change } }: { form: Form }) {
+  const text = useText();
+  const hasCustomYears = draft.customUseYears !== '' || draft.customPartsYears !== '';
+  const [typedFor, setTypedFor] = useState(draft.kindId);
+  if (!hasCustomYears && typedFor !== draft.kindId) setTypedFor(draft.kindId);
+  if (typedFor === draft.kindId) return null;
+
+  return (
+    <View>
+      <Notice tone="warning" message={text.form.customYearsRemain} />
+      <Link
+        icon="eraser"
+        label={text.form.clearCustomYears}
+        onPress={() => change({ customUseYears: '', customPartsYears: '' })}
+      />
+    </View>
   );
 }

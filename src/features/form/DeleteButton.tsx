@@ -1,31 +1,33 @@
+import { needsRefrigerantChecks } from '../../domain/checks/refrigerant';
 import type { Item } from '../../domain/item/item';
-import { useServices } from '../../services/ServicesContext';
-import { useInventory } from '../../storage/InventoryProvider';
+import { useInventory, useItem } from '../../storage/InventoryProvider';
+import { known } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
+import { useWording } from '../../text/useWording';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/toasts';
+import { useConfirmDelete } from '../../ui/useConfirmDelete';
 import { useTask } from '../../ui/useTask';
-import { useWording } from '../item/useWording';
 
-export function DeleteButton({ item, onDeleted }: { item: Item; onDeleted: () => void }) {
-  const { confirm } = useServices();
+export function DeleteButton({ itemId, onDeleted }: { itemId: string; onDeleted: () => void }) {
   const { form, common } = useText();
   const wording = useWording();
   const inventory = useInventory();
+  const confirmDelete = useConfirmDelete();
   const task = useTask();
+  const stored = useItem(itemId);
+  if (!stored) return null;
 
-  async function askAndDelete() {
-    const confirmed = await confirm({
-      title: form.deleteTitle(wording.title(item)),
-      message: form.deleteMessage,
-      confirmLabel: form.delete,
-      cancelLabel: common.cancel,
-      destructive: true,
-    });
-    if (!confirmed) return;
+  async function askAndDelete(item: Item) {
+    const warnings = known([
+      form.deleteMessage,
+      needsRefrigerantChecks(item) && form.keepRefrigerantRecords,
+    ]);
+    if (!(await confirmDelete(form.deleteTitle(wording.title(item)), warnings.join('\n\n'))))
+      return;
 
-    await inventory.remove(item);
+    await inventory.remove([item.id]);
     showToast(form.deleted);
     onDeleted();
   }
@@ -34,10 +36,10 @@ export function DeleteButton({ item, onDeleted }: { item: Item; onDeleted: () =>
     <>
       <Notice message={task.failure} />
       <Button
-        label={form.delete}
+        label={common.delete}
         icon="trash-can-outline"
         look="danger"
-        onPress={() => task.run(form.deleteFailed, askAndDelete)}
+        onPress={() => task.run(form.deleteFailed, () => askAndDelete(stored))}
       />
     </>
   );

@@ -1,113 +1,107 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import type { Draft } from '../../domain/item/draft';
 import type { Item } from '../../domain/item/item';
-import type { PhotoChoice } from '../../storage/createInventory';
-import { useInventory } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
 import { Progress } from '../../ui/Progress';
 import { Footer } from '../../ui/Screen';
-import { showToast } from '../../ui/toasts';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { useTask } from '../../ui/useTask';
-import { detailRoute, type FocusField } from '../item/navigation';
+import { detailRoute, type FocusField } from '../navigation';
+import type { InterruptedForm } from '../picture/InterruptedWork';
 import { usePicture } from '../picture/usePicture';
-import { BarFields } from './BarFields';
-import { BasicFields } from './BasicFields';
 import { DeleteButton } from './DeleteButton';
-import { NamingFields } from './NamingFields';
+import { FormSections } from './FormSections';
 import { PhotoField } from './PhotoField';
-import { RecordFields } from './RecordFields';
+import { ScanButton } from './ScanButton';
 import { useDraft } from './useDraft';
+import { useSaveItem } from './useSaveItem';
 import { useSectionScroll } from './useSectionScroll';
 
-const MAX_PHOTO_SIDE = 1280;
-
 interface Props {
-  start: Draft;
   /** Null while adding. */
-  item: Item | null;
+  itemId: string | null;
+  start: Draft;
   focus?: FocusField;
-  /** True when `start` holds the user's own work, such as a scanned label. */
-  startsUnsaved?: boolean;
+  interrupted: InterruptedForm | null;
+  /** Given when `start` comes from a scanned label. */
+  onScanNext?: () => void;
 }
 
-export function ItemForm({ start, item, focus, startsUnsaved = false }: Props) {
+export function ItemForm({ itemId, start, focus, interrupted, onScanNext }: Props) {
   const text = useText();
-  const inventory = useInventory();
   const task = useTask();
-  const form = useDraft(start, focus);
-  const [photo, setPhoto] = useState<PhotoChoice>('unchanged');
-  const picker = usePicture(MAX_PHOTO_SIDE, (picked) => setPhoto({ picked }));
+  const form = useDraft(interrupted?.form ?? { start, draft: start }, focus);
+  const store = useSaveItem(itemId, form);
+  const inProgress = { itemId, start, draft: form.draft };
+  const recovered = (purpose: 'form' | 'label') =>
+    interrupted?.purpose === purpose ? interrupted.photoUri : null;
+  const picker = usePicture(
+    { purpose: 'form', form: inProgress },
+    (photoUri) => form.change({ photoUri }),
+    recovered('form'),
+  );
   const { scrollRef, reveal, onSectionLayout } = useSectionScroll(focus);
   // The form can still be tapped while it slides away.
   const finished = useRef(false);
-  useLeaveGuard(startsUnsaved || form.isChanged || photo !== 'unchanged', finished);
+  useLeaveGuard(form.isChanged || onScanNext !== undefined, finished);
 
-  async function save() {
-    if (finished.current) return;
-    Keyboard.dismiss();
-
-    const [firstProblem] = form.problems;
-    if (firstProblem) {
+  const saveAnd = (leave: (saved: Item) => void) =>
+    task.run(text.form.saveFailed, async () => {
+      if (finished.current) return;
+      Keyboard.dismiss();
       form.showErrors();
-      reveal(firstProblem);
-      return;
-    }
+      if (form.problems.length > 0) return reveal(form.problems);
 
-    if (item) {
-      await inventory.update(item, form.details, photo);
-      finish(() => router.dismissTo(detailRoute(item.id)));
-    } else {
-      const id = await inventory.add(form.details, photo);
-      finish(() => router.replace(detailRoute(id)));
-    }
-    showToast(text.form.saved);
-  }
+      const saved = await store();
+      if (saved) finish(() => leave(saved));
+    });
 
   function finish(leave: () => void) {
     finished.current = true;
     leave();
   }
 
+  const toDetail = ({ id }: Item) =>
+    itemId === null ? router.replace(detailRoute(id)) : router.back();
+
   return (
     <>
       <Page scrollRef={scrollRef}>
-        <Card onLayout={(event) => onSectionLayout('basics', event)}>
-          <BasicFields form={form} />
-        </Card>
-        <Card onLayout={(event) => onSectionLayout('bars', event)}>
-          <BarFields form={form} />
-        </Card>
-        <Card onLayout={(event) => onSectionLayout('naming', event)}>
-          <NamingFields form={form} />
-        </Card>
-        <Card>
-          <PhotoField
-            storedPhoto={item?.photoUri ?? null}
-            choice={photo}
-            picker={picker}
-            onRemove={() => setPhoto('removed')}
-          />
-        </Card>
-        <Card onLayout={(event) => onSectionLayout('records', event)}>
-          <RecordFields form={form} />
-        </Card>
-        {item && <DeleteButton item={item} onDeleted={() => finish(() => router.dismissAll())} />}
+        <FormSections
+          form={form}
+          onSectionLayout={onSectionLayout}
+          scanButton={
+            <ScanButton form={form} inProgress={inProgress} recovered={recovered('label')} />
+          }
+          photoField={<PhotoField form={form} storedUri={start.photoUri} picker={picker} />}
+        />
+        {itemId !== null && (
+          <DeleteButton itemId={itemId} onDeleted={() => finish(() => router.dismissAll())} />
+        )}
       </Page>
       <Footer>
         <Notice message={task.failure} />
         {picker.busy && <Progress label={text.picture.preparing} />}
-        <Button
-          label={text.common.save}
-          disabled={picker.busy}
-          onPress={() => task.run(text.form.saveFailed, save)}
-        />
+        <ButtonRow>
+          {onScanNext && (
+            <Button
+              label={text.scan.saveAndNext}
+              look="secondary"
+              disabled={picker.busy}
+              onPress={() => saveAnd(onScanNext)}
+            />
+          )}
+          <Button
+            label={text.common.save}
+            disabled={picker.busy}
+            onPress={() => saveAnd(toDetail)}
+          />
+        </ButtonRow>
       </Footer>
     </>
   );

@@ -1,36 +1,36 @@
-import type { AppPath } from '../../services/types';
-import type { PhotoChoice } from '../../storage/createInventory';
-import { photoPath } from '../../storage/photoFiles';
+import { photoPath, pickedPath } from '../../storage/photoFiles';
 import { useText } from '../../text/TextProvider';
 import { TextButton } from '../../ui/Button';
 import { Hint } from '../../ui/Text';
 import { WidePicture } from '../picture/Picture';
 import { PictureButtons, PictureProblem } from '../picture/PictureButtons';
 import type { PicturePicker } from '../picture/usePicture';
+import type { Form } from './useDraft';
 
 interface Props {
-  storedPhoto: string | null;
-  choice: PhotoChoice;
+  form: Form;
+  /** The photo that the item has on this phone. Any other has only been picked so far. */
+  storedUri: string | null;
   picker: PicturePicker;
-  onRemove: () => void;
 }
 
-export function PhotoField({ storedPhoto, choice, picker, onRemove }: Props) {
+export function PhotoField({ form: { draft, change }, storedUri, picker }: Props) {
   const text = useText();
-  const shown = pictureToShow(choice, storedPhoto);
-
+  const { photoUri } = draft;
   return (
     <>
       <Hint>{text.fields.photoUri}</Hint>
-      {shown && <WidePicture path={shown} label={text.fields.photoUri} />}
+      {photoUri && (
+        <WidePicture
+          path={photoUri === storedUri ? photoPath(photoUri) : pickedPath(photoUri)}
+          label={text.fields.photoUri}
+        />
+      )}
       <PictureProblem picker={picker} />
       <PictureButtons picker={picker} cameraLook="secondary" />
-      {shown && <TextButton label={text.form.removePhoto} onPress={onRemove} />}
+      {photoUri && (
+        <TextButton label={text.form.removePhoto} onPress={() => change({ photoUri: null })} />
+      )}
     </>
   );
-}
-
-function pictureToShow(choice: PhotoChoice, storedPhoto: string | null): AppPath | null {
-  if (typeof choice === 'object') return choice.picked;
-  return choice === 'unchanged' && storedPhoto !== null ? photoPath(storedPhoto) : null;
 }

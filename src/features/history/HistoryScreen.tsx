@@ -1,21 +1,20 @@
 import { Stack } from 'expo-router';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { ageIn } from '../../domain/item/item';
-import { historyOf, type ReplacedItem } from '../../domain/plan/history';
-import { useItems } from '../../storage/InventoryProvider';
+import type { ReplacedItem } from '../../domain/plan/history';
 import { useText } from '../../text/TextProvider';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
+import { PlaceLine } from '../filter/PlaceLine';
 import { ItemCard } from '../item/ItemCard';
+import { useHistory } from './useHistory';
 
 export function HistoryScreen() {
   const { history } = useText();
-  const items = useItems();
-  const replaced = useMemo(() => historyOf(items), [items]);
+  const replaced = useHistory();
 
   return (
     <Screen>
@@ -24,6 +23,7 @@ export function HistoryScreen() {
         data={replaced}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <HistoryCard item={item} />}
+        ListHeaderComponent={PlaceLine}
         ListEmptyComponent={
           <EmptyState icon="history" title={history.emptyTitle} hint={history.emptyHint} />
         }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { firstYearOfUse, type Item } from '../../domain/item/item';
-import { useCurrentYear, useInventory } from '../../storage/InventoryProvider';
+import { useCurrentYear } from '../../services/Clock';
+import { useInventory } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -12,7 +13,13 @@ import { Hint } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
 import { YearChoice } from '../../ui/YearChoice';
 
-export function ReplaceSheet({ item, onClose }: { item: Item; onClose: () => void }) {
+interface Props {
+  item: Item;
+  onClose: () => void;
+  onReplaced?: () => void;
+}
+
+export function ReplaceSheet({ item, onClose, onReplaced }: Props) {
   const text = useText();
   const inventory = useInventory();
   const currentYear = useCurrentYear();
@@ -21,11 +28,17 @@ export function ReplaceSheet({ item, onClose }: { item: Item; onClose: () => voi
   const earliest = Math.min(currentYear, firstYearOfUse(item) ?? currentYear);
   const likely = [currentYear, currentYear - 1].filter((candidate) => candidate >= earliest);
 
+  function choose(chosen: number | null) {
+    setYear(chosen);
+    task.fail(null);
+  }
+
   const moveToHistory = () =>
     task.run(text.common.saveFailed, async () => {
       if (year === null) return task.fail(text.history.needsYear);
-      await inventory.update(item, { replacedYear: year }, 'unchanged');
+      await inventory.update(item.id, { replacedYear: year });
       onClose();
+      onReplaced?.();
     });
 
   return (
@@ -39,7 +52,7 @@ export function ReplaceSheet({ item, onClose }: { item: Item; onClose: () => voi
               year={year}
               earliest={earliest}
               latest={currentYear}
-              onChange={setYear}
+              onChange={choose}
             />
           </Field>
         </Card>

@@ -1,22 +1,32 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ageIn } from '../../domain/item/item';
-import type { ReplacedItem } from '../../domain/plan/history';
-import { useInventory } from '../../storage/InventoryProvider';
+import { successorOf, type ReplacedItem } from '../../domain/plan/history';
+import { useInventory, useItems } from '../../storage/InventoryProvider';
+import { dotted } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
+import { useWording } from '../../text/useWording';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
+import { Page } from '../../ui/Page';
+import { Row } from '../../ui/Row';
+import { Footer } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
 import { Heading, Text } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
-import { openAdd } from '../item/navigation';
+import { openAdd, openDetail } from '../navigation';
 
 export function ReplacedCard({ item }: { item: ReplacedItem }) {
   const { history, common } = useText();
+  const wording = useWording();
   const inventory = useInventory();
   const task = useTask();
+  const successor = successorOf(item.id, useItems());
+  const [asking, setAsking] = useState(false);
 
-  const bringBack = () =>
-    task.run(common.saveFailed, () => inventory.update(item, { replacedYear: null }, 'unchanged'));
+  const bringBack = (successorFate: 'keep' | 'delete') =>
+    task.run(common.saveFailed, () => inventory.bringBack(item.id, successorFate));
 
   return (
     <Card>
@@ -26,13 +36,44 @@ export function ReplacedCard({ item }: { item: ReplacedItem }) {
           {history.lasted(ageIn(item.replacedYear, item))}
         </Text>
       </View>
+      {successor ? (
+        <Row
+          icon="arrow-right-bottom"
+          label={history.successor}
+          detail={dotted([wording.title(successor), wording.firstYear(successor)])}
+          onPress={() => openDetail(successor.id)}
+        />
+      ) : (
+        <Button
+          label={history.addSuccessor}
+          icon="plus"
+          onPress={() => openAdd({ successorOf: item.id })}
+        />
+      )}
       <Button
-        label={history.addSuccessor}
-        icon="plus"
-        onPress={() => openAdd({ successorOf: item.id })}
+        label={history.bringBack}
+        look="secondary"
+        onPress={() => (successor ? setAsking(true) : bringBack('keep'))}
       />
-      <Button label={history.bringBack} look="secondary" onPress={bringBack} />
-      <Notice message={task.failure} />
+      {!asking && <Notice message={task.failure} />}
+
+      {asking && successor && (
+        <Sheet title={history.bringBack} onClose={() => setAsking(false)}>
+          <Page>
+            <Heading>{history.successorQuestion(wording.title(successor))}</Heading>
+            <Text>{history.successorHint}</Text>
+          </Page>
+          <Footer>
+            <Notice message={task.failure} />
+            <Button label={history.keepBoth} onPress={() => bringBack('keep')} />
+            <Button
+              label={history.deleteSuccessor}
+              look="danger"
+              onPress={() => bringBack('delete')}
+            />
+          </Footer>
+        </Sheet>
+      )}
     </Card>
   );
 }

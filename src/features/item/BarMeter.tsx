@@ -1,5 +1,5 @@
 import { fillOf, type Bar } from '../../domain/timing/bar';
-import { useCurrentYear } from '../../storage/InventoryProvider';
+import { useCurrentYear } from '../../services/Clock';
 import { Meter } from '../../ui/Meter';
 import { STATUS_LOOKS } from './looks';
 

@@ -1,60 +1,66 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ItemDetails } from '../../domain/item/item';
 import type { Bar } from '../../domain/timing/bar';
-import { BAR_NAMES, type Timed } from '../../domain/timing/timing';
+import { BAR_NAMES, type BarName, type Timed } from '../../domain/timing/timing';
 import { useText } from '../../text/TextProvider';
+import { useWording } from '../../text/useWording';
 import { Hint } from '../../ui/Text';
 import { layout, space, useLargeText } from '../../ui/theme';
 import { BarMeter } from './BarMeter';
 import { StatusText } from './StatusText';
-import { useWording } from './useWording';
 
 export function MiniBars({ timed }: { timed: Timed<ItemDetails> }) {
-  const text = useText();
+  const { shortTitle } = useText().bar;
+  const largeText = useLargeText();
+  const meter = (name: BarName) => timed[name] && <BarMeter bar={timed[name]} height={6} />;
+
+  if (largeText) {
+    return BAR_NAMES.map((name) => (
+      <View key={name}>
+        <View style={layout.spread}>
+          <Hint>{shortTitle[name]}</Hint>
+          <Verdict bar={timed[name]} />
+        </View>
+        {meter(name)}
+      </View>
+    ));
+  }
+  // By column, so that the bars line up in either language.
   return (
-    <View style={layout.tightStack}>
-      {BAR_NAMES.map((name) => (
-        <MiniBar key={name} title={text.bar.shortTitle[name]} bar={timed[name]} />
-      ))}
+    <View style={styles.columns}>
+      <View>
+        {BAR_NAMES.map((name) => (
+          <Hint key={name}>{shortTitle[name]}</Hint>
+        ))}
+      </View>
+      <View style={layout.fill}>
+        {BAR_NAMES.map((name) => (
+          <View key={name} style={styles.meter}>
+            {meter(name)}
+          </View>
+        ))}
+      </View>
+      <View style={styles.verdicts}>
+        {BAR_NAMES.map((name) => (
+          <Verdict key={name} bar={timed[name]} />
+        ))}
+      </View>
     </View>
   );
 }
 
-function MiniBar({ title, bar }: { title: string; bar: Bar | null }) {
+function Verdict({ bar }: { bar: Bar | null }) {
   const text = useText();
   const wording = useWording();
-  const largeText = useLargeText();
-  const { fontScale } = useWindowDimensions();
-  const meter = bar && <BarMeter bar={bar} height={6} />;
-  const verdict = bar ? (
+  return bar ? (
     <StatusText status={bar.status} label={wording.remaining(bar)} />
   ) : (
     <Hint>{text.bar.noFigure}</Hint>
   );
-
-  if (largeText || !bar) {
-    return (
-      <View>
-        <View style={layout.spread}>
-          <Hint>{title}</Hint>
-          {verdict}
-        </View>
-        {meter}
-      </View>
-    );
-  }
-  return (
-    <View style={styles.line}>
-      <Hint style={{ minWidth: text.bar.columnWidths.title * fontScale }}>{title}</Hint>
-      <View style={layout.fill}>{meter}</View>
-      <View style={[styles.verdict, { minWidth: text.bar.columnWidths.yearsLeft * fontScale }]}>
-        {verdict}
-      </View>
-    </View>
-  );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  verdict: { alignItems: 'flex-end' },
+  columns: { flexDirection: 'row', gap: space.s },
+  meter: { flex: 1, justifyContent: 'center' },
+  verdicts: { minWidth: '42%', alignItems: 'flex-end' },
 });

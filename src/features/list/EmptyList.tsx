@@ -1,16 +1,25 @@
 import { router } from 'expo-router';
 import { useText } from '../../text/TextProvider';
-import { TextButton } from '../../ui/Button';
+import { Button, TextButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
+import { PlaceChips } from '../filter/PlaceChips';
 import { HistoryLink } from '../history/HistoryLink';
+import { TabTitle } from '../shell/TabTitle';
 
 export function EmptyList() {
-  const text = useText();
+  const { list, several } = useText();
   return (
     <Page>
-      <EmptyState icon="fridge-outline" title={text.list.emptyTitle} hint={text.list.emptyHint}>
-        <TextButton label={text.list.moving} onPress={() => router.navigate('/transfer')} />
+      <TabTitle title={list.title} />
+      <PlaceChips />
+      <EmptyState icon="fridge-outline" title={list.emptyTitle} hint={list.emptyHint}>
+        <Button
+          label={several.title}
+          icon="playlist-plus"
+          onPress={() => router.navigate('/add-several')}
+        />
+        <TextButton label={list.moving} onPress={() => router.navigate('/transfer')} />
       </EmptyState>
       <HistoryLink />
     </Page>

@@ -1,26 +1,36 @@
+import { openSign } from '../../domain/checks/signs';
 import { ageIn } from '../../domain/item/item';
 import type { Timed } from '../../domain/timing/timing';
-import { useCurrentYear } from '../../storage/InventoryProvider';
+import { useCurrentYear } from '../../services/Clock';
 import { useText } from '../../text/TextProvider';
-import { ItemCard, type Invitation } from '../item/ItemCard';
+import { useWording } from '../../text/useWording';
+import { Text } from '../../ui/Text';
+import { ItemCard } from '../item/ItemCard';
 import { MiniBars } from '../item/MiniBars';
-import { useWording } from '../item/useWording';
+import { StatusText } from '../item/StatusText';
 
 export function ListCard({ timed }: { timed: Timed }) {
   const text = useText();
-  const spokenBars = useWording().spokenBars(timed);
-  const age = text.bar.age(ageIn(useCurrentYear(), timed.item));
-  const invitation: Invitation | null = timed.parts
-    ? null
-    : { label: text.list.enterPartsYears, field: 'customPartsYears', aside: age };
+  const wording = useWording();
+  const { item, status, next } = timed;
+  const age = text.bar.age(ageIn(useCurrentYear(), item));
+  const hasBars = status !== 'noData';
+  const planned = next?.reason === 'planned' && wording.next(timed);
+  const flag = openSign(item) && text.checks.flagged;
 
   return (
     <ItemCard
-      item={timed.item}
-      spoken={invitation ? [...spokenBars, age] : spokenBars}
-      invitation={invitation}
+      item={item}
+      spoken={[...(hasBars ? wording.spokenBars(timed) : [text.status.noData, age]), planned, flag]}
+      aside={hasBars ? undefined : age}
     >
-      <MiniBars timed={timed} />
+      {hasBars && <MiniBars timed={timed} />}
+      {planned && (
+        <Text variant="detailStrong" color="accent">
+          {planned}
+        </Text>
+      )}
+      {flag && <StatusText status="past" label={flag} />}
     </ItemCard>
   );
 }

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { useItemsInUse } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Button, ButtonRow } from '../../ui/Button';
-import { Footer } from '../../ui/Screen';
+import { TabScreen } from '../../ui/Screen';
 import { layout } from '../../ui/theme';
-import { openAdd } from '../item/navigation';
+import { openAdd } from '../navigation';
 import { EmptyList } from './EmptyList';
 import { ItemList } from './ItemList';
 
@@ -12,9 +12,9 @@ export function ListScreen() {
   const text = useText();
   const hasItems = useItemsInUse().length > 0;
   return (
-    <View style={layout.fill}>
+    <TabScreen>
       {hasItems ? <ItemList /> : <EmptyList />}
-      <Footer>
+      <View style={layout.footer}>
         <ButtonRow>
           <Button
             label={text.list.scan}
@@ -24,7 +24,7 @@ export function ListScreen() {
           />
           <Button label={text.common.add} icon="plus" onPress={() => openAdd()} />
         </ButtonRow>
-      </Footer>
-    </View>
+      </View>
+    </TabScreen>
   );
 }

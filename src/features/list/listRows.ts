@@ -1,15 +1,11 @@
 import { groupByStatus, type StatusGroup } from '../../domain/timing/order';
 import type { Timed } from '../../domain/timing/timing';
 
-export type ListRow = StatusGroup | Timed;
+export type ListEntry = StatusGroup | Timed;
 
-export const isHeading = (row: ListRow): row is StatusGroup => 'items' in row;
+export const isHeading = (entry: ListEntry): entry is StatusGroup => 'items' in entry;
 
 /** Each status's heading, followed by its items. */
-export function listRows(items: readonly Timed[]): ListRow[] {
-  // concat copies whole arrays at once, where flatMap would visit each item at every keystroke.
-  return groupByStatus(items).reduce<ListRow[]>(
-    (rows, group) => rows.concat(group, group.items),
-    [],
-  );
+export function listRows(items: readonly Timed[]): ListEntry[] {
+  return groupByStatus(items).flatMap((group) => [group, ...group.items]);
 }

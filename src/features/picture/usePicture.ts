@@ -1,38 +1,54 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { photoUriFor } from '../../domain/item/photos';
 import { useServices } from '../../services/ServicesContext';
 import { tidyUp } from '../../services/tidyUp';
-import type { AppPath, PictureSource } from '../../services/types';
+import type { PictureSource } from '../../services/types';
+import { pickFor, type CameraWork } from '../../storage/cameraWork';
+import { pickedPath } from '../../storage/photoFiles';
 import { useText } from '../../text/TextProvider';
 import { useTask } from '../../ui/useTask';
 
-/** Takes or chooses pictures that exist only as long as the calling component does. */
-export function usePicture(maxSide: number, onPicked: (picture: AppPath) => void | Promise<void>) {
-  const { pictures, files, newId } = useServices();
+/**
+ * Takes or chooses pictures. Each waits at its `pickedPath` for as long as the calling component
+ * lasts. `recovered` is one that was taken while Android ended the app, and counts as just picked.
+ */
+export function usePicture(
+  work: CameraWork,
+  onPicked: (photoUri: string) => void | Promise<void>,
+  recovered: string | null = null,
+) {
+  const services = useServices();
   const text = useText();
   const task = useTask();
-  const [folder] = useState<AppPath>(() => `scratch/${newId()}`);
   const [cameraDenied, setCameraDenied] = useState(false);
-  const lastPick = useRef(Promise.resolve());
+  const [picks] = useState(() => new Map<string, Promise<void>>());
+
+  const track = (photoUri: string, steps: () => Promise<void>) =>
+    picks.set(photoUri, task.run(text.picture.failed, steps));
+
+  function pick(source: PictureSource) {
+    const photoUri = photoUriFor(services.newId());
+    track(photoUri, async () => {
+      const outcome = await pickFor(services, work, source, photoUri);
+      setCameraDenied(outcome === 'denied');
+      if (outcome === 'picked') await onPicked(photoUri);
+    });
+  }
+
+  const takeUp = useEffectEvent((photoUri: string) =>
+    track(photoUri, async () => onPicked(photoUri)),
+  );
+  useEffect(() => {
+    if (recovered !== null) takeUp(recovered);
+  }, [recovered]);
 
   useEffect(() => {
     return () => {
-      // A pick that is still under way would write its picture after the folder had gone.
-      void Promise.allSettled([lastPick.current]).then(() => tidyUp(files.remove(folder)));
+      // A pick that is still under way would write its picture after the removal.
+      for (const [photoUri, finished] of picks)
+        void finished.then(() => tidyUp(services, pickedPath(photoUri)));
     };
-  }, [files, folder]);
-
-  async function pickFrom(source: PictureSource) {
-    const picture: AppPath = `${folder}/${newId()}.jpg`;
-    const outcome = await pictures.pick(source, picture, maxSide);
-    setCameraDenied(outcome === 'denied');
-    if (outcome === 'picked') await onPicked(picture);
-  }
-
-  const pick = (source: PictureSource) =>
-    task.run(text.picture.failed, () => {
-      lastPick.current = pickFrom(source);
-      return lastPick.current;
-    });
+  }, [services, picks]);
 
   return { pick, cameraDenied, busy: task.busy, failure: task.failure };
 }

@@ -1,69 +1,92 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Timed } from '../../domain/timing/timing';
 import { yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
-import { EmptyState } from '../../ui/EmptyState';
+import { Card } from '../../ui/Card';
 import { List } from '../../ui/List';
+import { FieldScroller } from '../../ui/Page';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 import { layout, space } from '../../ui/theme';
-import { ItemCard, type Invitation } from '../item/ItemCard';
-import { useWording } from '../item/useWording';
-import { Amount } from './BudgetCard';
-import { DueYear } from './DueYear';
+import { PlaceLine } from '../filter/PlaceLine';
+import { ItemSummary } from '../item/ItemCard';
+import { BudgetField } from './BudgetField';
+import { PlanYearLink } from './PlanYearLink';
 import { usePlan } from './usePlan';
 
-/** The items due in `year`, or without a year those that the budget leaves out. */
+/** The items of one year, or those with no date or no amount. Each can be given either right here. */
 export function BudgetItemsScreen() {
   const { plan } = useText();
-  const { year } = useLocalSearchParams<{ year?: string }>();
-  const { budget } = usePlan();
-  const due = budget.years.find((candidate) => candidate.year === Number(year));
+  const { part } = useLocalSearchParams<{ part: string }>();
+  const { items, budget } = usePlan();
+  const year = budget.years.find((candidate) => candidate.year === Number(part));
+  const lacking =
+    part === 'undated'
+      ? { title: plan.noDate, items: budget.undated }
+      : { title: plan.noAmount, items: budget.withoutAmount };
+  const rows = useSteadyRows(year?.items ?? lacking.items, items);
 
   return (
     <Screen>
-      <Stack.Screen options={{ title: due ? plan.dueIn(due.year) : plan.leftOutTitle }} />
+      <Stack.Screen options={{ title: year ? plan.dueIn(year.year) : lacking.title }} />
       <List
-        data={due ? due.items : budget.leftOut}
+        data={rows}
         keyExtractor={({ item }) => item.id}
-        renderItem={({ item: timed }) => <BudgetItemCard timed={timed} />}
-        ListHeaderComponent={due && <Amount label={plan.total} amount={due.totalYen} />}
-        ListHeaderComponentStyle={styles.total}
-        ListEmptyComponent={
-          <EmptyState
-            icon="calendar-check-outline"
-            title={plan.nothingHere}
-            hint={plan.nothingHereHint}
-          />
+        // The key, because a reused row must not hand its half-typed amount to another item.
+        renderItem={({ item: timed }) => <BudgetItemCard key={timed.item.id} timed={timed} />}
+        renderScrollComponent={FieldScroller}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <PlaceLine />
+            <View style={layout.wrap}>
+              {year && <Amount label={plan.total} amountYen={year.totalYen} />}
+              <Amount label={plan.monthly} amountYen={budget.monthlyYen} />
+            </View>
+          </View>
         }
+        ListEmptyComponent={<Hint>{plan.nothingDue}</Hint>}
       />
     </Screen>
   );
 }
 
-function BudgetItemCard({ timed }: { timed: Timed }) {
-  const text = useText();
-  const wording = useWording();
-  const { item, planning } = timed;
-  const budget = item.budgetYen === null ? text.plan.noBudget : yen(item.budgetYen);
+/** An item stays in its row once it no longer belongs here, so that nothing moves under the finger. */
+function useSteadyRows(belonging: readonly Timed[], all: readonly Timed[]): Timed[] {
+  const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
+  const arrivals = belonging.map(({ item }) => item.id).filter((id) => !ids.has(id));
+  if (arrivals.length > 0) setIds(new Set([...ids, ...arrivals]));
 
-  function invitation(): Invitation | null {
-    if (planning === null) return { label: text.plan.enterYears, field: 'customPartsYears' };
-    if (item.budgetYen === null) return { label: text.plan.enterBudget, field: 'budgetYen' };
-    return null;
-  }
+  return useMemo(() => {
+    const byId = new Map(all.map((timed) => [timed.item.id, timed]));
+    return [...ids].flatMap((id) => byId.get(id) ?? []);
+  }, [ids, all]);
+}
 
+function Amount({ label, amountYen }: { label: string; amountYen: number }) {
+  const { common } = useText();
   return (
-    <ItemCard item={item} spoken={[wording.due(timed), budget]} invitation={invitation()}>
-      <View style={layout.spread}>
-        <DueYear timed={timed} />
-        <Text variant="bodyStrong" color={item.budgetYen === null ? 'muted' : 'text'}>
-          {budget}
-        </Text>
-      </View>
-    </ItemCard>
+    <View accessible aria-label={common.sentence([label, yen(amountYen)])} style={styles.amount}>
+      <Hint>{label}</Hint>
+      <Text variant="title">{yen(amountYen)}</Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ total: { paddingBottom: space.m } });
+function BudgetItemCard({ timed }: { timed: Timed }) {
+  const { fields } = useText();
+  return (
+    <Card style={styles.card}>
+      <ItemSummary item={timed.item} spoken={[]} />
+      <BudgetField item={timed.item} label={fields.budgetYen} />
+      <PlanYearLink timed={timed} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.m },
+  amount: { flexGrow: 1, maxWidth: '100%' },
+  card: { gap: 0, paddingVertical: 0, marginBottom: space.s },
+});

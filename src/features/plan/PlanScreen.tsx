@@ -1,43 +1,51 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useItemsInUse } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
 import { Page } from '../../ui/Page';
-import { layout } from '../../ui/theme';
-import { openAdd } from '../item/navigation';
-import { PlaceFilter } from '../item/PlaceFilter';
-import { BudgetCard } from './BudgetCard';
-import { TimelineFoot, TimelineHead } from './TimelineFrame';
-import { TimelineRow } from './TimelineRow';
-import { usePlan } from './usePlan';
+import { TabScreen } from '../../ui/Screen';
+import { Segments } from '../../ui/Segments';
+import { space } from '../../ui/theme';
+import { PlaceChips } from '../filter/PlaceChips';
+import { openAdd } from '../navigation';
+import { TabTitle } from '../shell/TabTitle';
+import { BudgetView } from './BudgetView';
+import { TimelineView } from './TimelineView';
+
+const VIEWS = ['budget', 'timeline'] as const;
 
 export function PlanScreen() {
-  const text = useText();
-  const { items, budget } = usePlan();
+  const { plan, common } = useText();
+  const hasItems = useItemsInUse().length > 0;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('budget');
 
-  if (items.length === 0) {
+  if (!hasItems) {
     return (
-      <Page>
-        <EmptyState icon="chart-gantt" title={text.plan.emptyTitle} hint={text.plan.emptyHint}>
-          <Button label={text.common.add} icon="plus" onPress={() => openAdd()} />
-        </EmptyState>
-      </Page>
+      <TabScreen>
+        <Page>
+          <TabTitle title={plan.title} />
+          <EmptyState icon="chart-gantt" title={plan.emptyTitle} hint={plan.emptyHint}>
+            <Button label={common.add} icon="plus" onPress={() => openAdd()} />
+          </EmptyState>
+        </Page>
+      </TabScreen>
     );
   }
+
+  const header = (
+    <View style={styles.header}>
+      <TabTitle title={plan.title} />
+      <Segments values={VIEWS} labels={plan.views} selected={view} onSelect={setView} />
+      <PlaceChips />
+    </View>
+  );
   return (
-    <List
-      data={items}
-      keyExtractor={({ item }) => item.id}
-      renderItem={({ item: timed }) => <TimelineRow timed={timed} />}
-      ListHeaderComponent={
-        <View style={layout.stack}>
-          <PlaceFilter />
-          <BudgetCard budget={budget} />
-          <TimelineHead />
-        </View>
-      }
-      ListFooterComponent={TimelineFoot}
-    />
+    <TabScreen>
+      {view === 'budget' ? <BudgetView header={header} /> : <TimelineView header={header} />}
+    </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.s } });

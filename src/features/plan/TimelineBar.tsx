@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spanOf } from '../../domain/plan/timeline';
 import type { Bar } from '../../domain/timing/bar';
 import type { BarName } from '../../domain/timing/timing';
-import { useCurrentYear } from '../../storage/InventoryProvider';
+import { useCurrentYear } from '../../services/Clock';
 import { Icon } from '../../ui/Icon';
 import { useColors } from '../../ui/theme';
 
@@ -20,6 +20,13 @@ export function Stripe({ name, style }: { name: BarName; style: StyleProp<ViewSt
         style,
       ]}
     />
+  );
+}
+
+export function PlannedMark({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { soonBar, surface } = useColors();
+  return (
+    <View style={[styles.diamond, { backgroundColor: soonBar, borderColor: surface }, style]} />
   );
 }
 
@@ -51,6 +58,7 @@ export function TimelineBar({ name, bar }: { name: BarName; bar: Bar }) {
 }
 
 const styles = StyleSheet.create({
+  diamond: { width: 12, height: 12, borderWidth: 1, transform: [{ rotate: '45deg' }] },
   lane: { height: HEIGHT },
   stripe: { height: HEIGHT, borderWidth: 1, borderRadius: HEIGHT / 2 },
   cutLeft: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },

@@ -1,70 +1,75 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AXIS_REACH_YEARS } from '../../domain/plan/timeline';
+import { axisMarks, positionOf } from '../../domain/plan/timeline';
 import { BAR_NAMES } from '../../domain/timing/timing';
-import { useCurrentYear } from '../../storage/InventoryProvider';
+import { useCurrentYear } from '../../services/Clock';
 import { useText } from '../../text/TextProvider';
-import { Card } from '../../ui/Card';
-import { Heading, Text } from '../../ui/Text';
-import { layout, radius, space, useColors } from '../../ui/theme';
-import { Stripe } from './TimelineBar';
+import { CardSlice, Divider } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { layout, space } from '../../ui/theme';
+import { PlannedMark, Stripe } from './TimelineBar';
 
-// The timeline looks like one card, but its rows are virtualised between this head and foot.
-
-export function TimelineHead() {
+export function TimelineLegend() {
   const text = useText();
   return (
-    <Card style={styles.head}>
-      <View style={layout.spread}>
-        <Heading>{text.plan.timeline}</Heading>
-        <View aria-hidden style={[layout.wrap, layout.shrink]}>
-          {BAR_NAMES.map((name) => (
-            <View key={name} style={layout.tightRow}>
-              <Stripe name={name} style={styles.swatch} />
-              <Text variant="caption" color="muted">
-                {text.bar.shortTitle[name]}
-              </Text>
-            </View>
-          ))}
-        </View>
-      </View>
-      <Axis />
-    </Card>
+    <CardSlice part="top" aria-hidden style={[layout.wrap, styles.legend]}>
+      {BAR_NAMES.map((name) => (
+        <Key key={name} label={text.bar.shortTitle[name]}>
+          <Stripe name={name} style={styles.swatch} />
+        </Key>
+      ))}
+      <Key label={text.fields.plannedYear}>
+        <PlannedMark />
+      </Key>
+    </CardSlice>
   );
 }
 
-export function TimelineFoot() {
+function Key({ label, children }: { label: string; children: ReactNode }) {
   return (
-    <Card style={styles.foot}>
-      <Axis />
-    </Card>
-  );
-}
-
-function Axis() {
-  const text = useText();
-  const colors = useColors();
-  const currentYear = useCurrentYear();
-  return (
-    <View aria-hidden style={layout.tightRow}>
-      <Text variant="caption" color="muted" style={layout.fill}>
-        {currentYear - AXIS_REACH_YEARS}
-      </Text>
-      <View style={[styles.thisYear, { backgroundColor: colors.text }]}>
-        <Text variant="caption" color="surface">
-          {text.bar.thisYear}
-        </Text>
-      </View>
-      <Text variant="caption" color="muted" style={styles.lastYear}>
-        {currentYear + AXIS_REACH_YEARS}
+    <View style={layout.tightRow}>
+      {children}
+      <Text variant="caption" color="muted">
+        {label}
       </Text>
     </View>
   );
 }
 
+export function TimelineAxis() {
+  const currentYear = useCurrentYear();
+  return (
+    <CardSlice part="middle" aria-hidden style={styles.axis}>
+      <View style={styles.marks}>
+        {axisMarks(currentYear).map((year) => (
+          <Text
+            key={year}
+            variant={year === currentYear ? 'detailStrong' : 'detail'}
+            color={year === currentYear ? 'text' : 'muted'}
+            // Five years side by side leave no room to grow. Each row gives its own year in words.
+            maxFontSizeMultiplier={1.2}
+            style={[styles.mark, { left: `${positionOf(year, currentYear) * 100}%` }]}
+          >
+            {year}
+          </Text>
+        ))}
+      </View>
+      <Divider />
+    </CardSlice>
+  );
+}
+
+const MARK_WIDTH = 52;
+
 const styles = StyleSheet.create({
-  head: { paddingBottom: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  foot: { paddingTop: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  legend: { columnGap: space.m },
   swatch: { width: 16 },
-  thisYear: { paddingHorizontal: space.s, borderRadius: radius.round },
-  lastYear: { flex: 1, textAlign: 'right' },
+  axis: { paddingTop: space.s },
+  marks: { height: 26 },
+  mark: {
+    position: 'absolute',
+    width: MARK_WIDTH,
+    marginLeft: -MARK_WIDTH / 2,
+    textAlign: 'center',
+  },
 });

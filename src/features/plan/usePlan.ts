@@ -1,17 +1,20 @@
 import { useMemo } from 'react';
+import { noonOf } from '../../domain/days';
 import { planBudget } from '../../domain/plan/budget';
-import { atPlace } from '../../domain/search/filters';
-import { useCurrentYear, useItemsInUse } from '../../storage/InventoryProvider';
-import { usePlaceFilter } from '../item/PlaceFilter';
+import { savingFor } from '../../domain/plan/savings';
+import { useToday } from '../../services/Clock';
+import { useSavings } from '../../storage/InventoryProvider';
+import { useChosenPlace, useItemsAtPlace } from '../filter/FilterProvider';
 
-/** The items at the chosen place, soonest first, and their budget. */
+/** The items at the chosen place, what is saved for it, and their budget. */
 export function usePlan() {
-  const itemsInUse = useItemsInUse();
-  const { place } = usePlaceFilter();
-  const currentYear = useCurrentYear();
-
-  return useMemo(() => {
-    const items = atPlace(itemsInUse, place);
-    return { items, budget: planBudget(items, currentYear) };
-  }, [itemsInUse, place, currentYear]);
+  const items = useItemsAtPlace();
+  const place = useChosenPlace();
+  const today = useToday();
+  const saving = savingFor(useSavings(), place);
+  const budget = useMemo(
+    () => planBudget(items, saving?.yen ?? 0, noonOf(today)),
+    [items, saving, today],
+  );
+  return { items, place, saving, budget };
 }

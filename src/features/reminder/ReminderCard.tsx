@@ -5,41 +5,74 @@ import { useInventory, useSettings } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
-import { PermissionNotice } from '../../ui/PermissionNotice';
+import { PermissionNotice, useOpenPhoneSettings } from '../../ui/PermissionNotice';
+import { Row } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { Hint } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
 import { useTask } from '../../ui/useTask';
+import { useReminderState } from './ReminderProvider';
 
 export function ReminderCard() {
-  const { notifications, now } = useServices();
-  const { reminder, common } = useText();
+  const { notifications, confirm, now, logError } = useServices();
+  const { reminder, common, dates } = useText();
   const inventory = useInventory();
   const { reminderOn } = useSettings();
+  const { nextDay, failed } = useReminderState();
+  const openSettings = useOpenPhoneSettings();
   const task = useTask();
   const openedAt = useReadOnOpen(now);
-  const [denied, setDenied] = useState(false);
+  const [allowed, setAllowed] = useState(true);
+  const [wanted, setWanted] = useState(reminderOn);
 
-  // The permission can be withdrawn in the phone's settings while the switch is on.
+  // The permission can be given or withdrawn in the phone's settings at any time.
   useEffect(() => {
-    if (reminderOn) void notifications.isAllowed().then((allowed) => setDenied(!allowed));
-  }, [reminderOn, openedAt, notifications]);
+    notifications.isAllowed().then(setAllowed, logError);
+  }, [openedAt, notifications, logError]);
+
+  const offerToStopPausing = () =>
+    confirm({
+      title: reminder.pauseTitle,
+      message: reminder.pauseMessage,
+      confirmLabel: common.openSettings,
+      cancelLabel: reminder.notNow,
+      destructive: false,
+    });
 
   async function turn(on: boolean) {
-    const refused = on && !(await notifications.requestPermission(reminder.title));
-    setDenied(refused);
-    if (!refused) await inventory.changeSettings({ reminderOn: on });
+    if (on) {
+      const granted = await notifications.requestPermission(reminder.title);
+      setAllowed(granted);
+      if (!granted) return setWanted(true);
+    }
+    await inventory.changeSettings({ reminderOn: on });
+    setWanted(on);
+    if (on && notifications.pausesUnusedApps && (await offerToStopPausing())) await openSettings();
   }
 
   return (
-    <Card>
+    <Card style={layout.tightStack}>
       <SwitchRow
         label={reminder.title}
         on={reminderOn}
         onChange={(on) => task.run(common.saveFailed, () => turn(on))}
       />
       <Hint>{reminder.hint}</Hint>
-      <Notice message={task.failure} />
-      {denied && <PermissionNotice message={reminder.denied} />}
+      {reminderOn && allowed && !failed && (
+        <Text variant="detailStrong">
+          {nextDay ? reminder.next(dates.day(nextDay)) : reminder.noneAhead}
+        </Text>
+      )}
+      <Notice message={task.failure ?? (failed ? reminder.scheduleFailed : null)} />
+      {wanted && !allowed && <PermissionNotice message={reminder.denied} />}
+      {reminderOn && notifications.pausesUnusedApps && (
+        <Row
+          icon="cog-outline"
+          label={reminder.pauseTitle}
+          detail={reminder.pauseMessage}
+          onPress={openSettings}
+        />
+      )}
     </Card>
   );
 }

@@ -38,7 +38,9 @@ export function KindChoice({ namedKinds, kindId, onChange }: Props) {
           onPress={() => setPicking(true)}
         />
       </View>
-      {picking && <KindSheet onPick={onChange} onClose={() => setPicking(false)} />}
+      {picking && (
+        <KindSheet onPick={(picked) => onChange(picked.kindId)} onClose={() => setPicking(false)} />
+      )}
     </Field>
   );
 }

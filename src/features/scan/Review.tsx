@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import type { Draft } from '../../domain/item/draft';
+import type { ItemDetails } from '../../domain/item/item';
 import { EARLIEST_YEAR } from '../../domain/item/limits';
 import { findKinds } from '../../domain/label/findKinds';
 import { parseLabel } from '../../domain/label/parseLabel';
 import { onlyOne } from '../../domain/label/patterns';
-import { useCatalog, useCurrentYear } from '../../storage/InventoryProvider';
+import { useCurrentYear } from '../../services/Clock';
+import { useCatalog } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Badge } from '../../ui/Badge';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CheckboxRow } from '../../ui/Checkbox';
 import { Field } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
 import { Page } from '../../ui/Page';
@@ -25,7 +28,7 @@ import type { Reading } from './useScan';
 
 type LabelValues = Pick<Draft, 'makerId' | 'makerFree' | 'model' | 'mfgYear'>;
 
-export type ConfirmedLabel = LabelValues & { kindId: string };
+export type ConfirmedLabel = LabelValues & Pick<ItemDetails, 'kindId' | 'customUseYears'>;
 
 interface Props {
   reading: Reading;
@@ -57,7 +60,17 @@ export function Review({
   const [kindId, setKindId] = useState(initialKindId);
   const [triedToConfirm, setTriedToConfirm] = useState(false);
 
-  const foundNothing = found.makerId === null && found.model === null && found.years.length === 0;
+  // A published figure is not overridden unasked.
+  const [useYearsChoice, setUseYearsChoice] = useState<boolean | null>(null);
+  const takesUseYears = useYearsChoice ?? (kindId !== null && catalog.figures(kindId).use === null);
+
+  const isMissing = {
+    maker: found.makerId === null && values.makerId === null && values.makerFree === '',
+    model: found.model === null && values.model === '',
+    year: found.years.length === 0 && values.mfgYear === null,
+  };
+  const foundNothing =
+    isMissing.maker && isMissing.model && isMissing.year && found.useYears === null;
   const notFound = <Badge label={text.scan.notFound} {...STATUS_LOOKS.noData} />;
   const yearLabel =
     found.years.length > 1 ? text.scan.yearCandidates(found.years.length) : text.fields.mfgYear;
@@ -69,7 +82,8 @@ export function Review({
 
   function confirm() {
     setTriedToConfirm(true);
-    if (kindId !== null) onConfirm({ ...values, kindId });
+    if (kindId !== null)
+      onConfirm({ ...values, kindId, customUseYears: takesUseYears ? found.useYears : null });
   }
 
   return (
@@ -88,16 +102,17 @@ export function Review({
             kindId={kindId}
             value={values}
             onChange={edit}
-            badge={found.makerId === null && notFound}
+            year={values.mfgYear}
+            badge={isMissing.maker && notFound}
           />
           <TextField
             label={text.fields.model}
-            badge={found.model === null && notFound}
+            badge={isMissing.model && notFound}
             autoCapitalize="characters"
             text={values.model}
             onChangeText={(model) => edit({ model })}
           />
-          <Field label={yearLabel} badge={found.years.length === 0 && notFound}>
+          <Field label={yearLabel} badge={isMissing.year && notFound}>
             <YearChoice
               label={text.fields.mfgYear}
               likely={found.years}
@@ -108,6 +123,13 @@ export function Review({
             />
           </Field>
           <KindChoice namedKinds={namedKinds} kindId={kindId} onChange={setKindId} />
+          {found.useYears !== null && (
+            <CheckboxRow
+              label={text.scan.takeUseYears(found.useYears)}
+              ticked={takesUseYears}
+              onChange={setUseYearsChoice}
+            />
+          )}
         </Card>
         <Hint>{text.scan.nothingSavedYet}</Hint>
       </Page>

@@ -4,9 +4,14 @@ import type { ConfirmedLabel } from './Review';
 import { ScanFlow } from './ScanFlow';
 import { useScan } from './useScan';
 
+interface Props {
+  recovered: string | null;
+  onConfirm: (label: ConfirmedLabel) => void;
+}
+
 /** A scan as the first step of adding an item. */
-export function ScanStep({ onConfirm }: { onConfirm: (label: ConfirmedLabel) => void }) {
-  const scan = useScan();
+export function ScanStep({ recovered, onConfirm }: Props) {
+  const scan = useScan(null, recovered);
   useLeaveGuard(scan.edited);
   return (
     <>

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import type { AppPath } from '../../services/types';
+import type { FormInProgress } from '../../storage/cameraWork';
+import { pickedPath } from '../../storage/photoFiles';
 import { useText } from '../../text/TextProvider';
 import { useAskToDiscard } from '../../ui/useLeaveGuard';
 import { usePicture } from '../picture/usePicture';
-
-// Twice a product photo's, because a label's print is small.
-const MAX_LABEL_SIDE = 2560;
 
 export interface Reading {
   picture: AppPath;
@@ -15,17 +14,19 @@ export interface Reading {
 }
 
 /** The label's photo and text live here alone, and are gone when the caller unmounts. */
-export function useScan() {
-  const { labelReader, files } = useServices();
+export function useScan(form: FormInProgress | null, recovered: string | null) {
+  const { labelReader, files, logError } = useServices();
   const text = useText();
   const [reading, setReading] = useState<Reading | null>(null);
   const [edited, setEdited] = useState(false);
   const askToDiscard = useAskToDiscard(edited);
 
-  const picker = usePicture(MAX_LABEL_SIDE, async (picture) => {
-    const lines = await labelReader.read(files.uri(picture)).catch(() => null);
-    setReading({ picture, lines });
-  });
+  async function read(photoUri: string) {
+    const picture = pickedPath(photoUri);
+    const lines = await labelReader.read(files.uri(picture)).catch(logError);
+    setReading({ picture, lines: lines ?? null });
+  }
+  const picker = usePicture({ purpose: 'label', form }, read, recovered);
 
   function startOver() {
     setReading(null);
@@ -39,6 +40,5 @@ export function useScan() {
     edited,
     markEdited: () => setEdited(true),
     retake: () => askToDiscard(startOver),
-    askToDiscard,
   };
 }

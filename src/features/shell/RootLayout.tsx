@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { useText } from '../../text/TextProvider';
 import { useColors } from '../../ui/theme';
-import { PlaceFilterProvider } from '../item/PlaceFilter';
-import { ReminderScheduler } from '../reminder/ReminderScheduler';
+import { FilterProvider } from '../filter/FilterProvider';
+import { ResumeInterruptedWork } from '../picture/InterruptedWork';
+import { ReminderProvider } from '../reminder/ReminderProvider';
 import { Startup } from './Startup';
 
 // Above the tab bar and the footer, so that a toast never covers Add or Save.
@@ -20,22 +21,24 @@ export function RootLayout() {
     <ThemeProvider value={useNavigationTheme()}>
       <StatusBar style="auto" />
       <Startup>
-        <PlaceFilterProvider>
-          <Stack
-            screenOptions={{
-              title: '',
-              headerShadowVisible: false,
-              headerTintColor: colors.accent,
-              headerTitleStyle: { color: colors.text },
-              headerBackTitle: text.common.back,
-              // The long-press menu would jump past the question about unsaved changes.
-              headerBackButtonMenuEnabled: false,
-            }}
-          >
-            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-          </Stack>
-        </PlaceFilterProvider>
-        <ReminderScheduler />
+        <FilterProvider>
+          <ReminderProvider>
+            <Stack
+              screenOptions={{
+                title: '',
+                headerShadowVisible: false,
+                headerTintColor: colors.accent,
+                headerTitleStyle: { color: colors.text },
+                headerBackTitle: text.common.back,
+                // The long-press menu would jump past the question about unsaved changes.
+                headerBackButtonMenuEnabled: false,
+              }}
+            >
+              <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+            </Stack>
+          </ReminderProvider>
+        </FilterProvider>
+        <ResumeInterruptedWork />
       </Startup>
       {/* The full-window overlay would shut VoiceOver out of the app while a toast shows. */}
       <Toaster

@@ -29,11 +29,8 @@ export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{
-        headerShadowVisible: false,
-        headerTitleAlign: 'left',
-        headerTitleStyle: textStyles.figure,
-        // The header's height is fixed, and the title is already large.
-        headerTitleAllowFontScaling: false,
+        // Each tab's title scrolls with its content, which a small phone needs the room for.
+        headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: textStyles.caption,
         tabBarStyle: {

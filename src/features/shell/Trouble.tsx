@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
@@ -8,18 +9,21 @@ import { layout, useColors } from '../../ui/theme';
 interface Props {
   title: string;
   hint: string;
-  onRetry: () => void;
+  onRetry?: () => void;
+  /** Other ways on. */
+  children?: ReactNode;
 }
 
 /** Fills the window when the app itself cannot be shown. */
-export function Trouble({ title, hint, onRetry }: Props) {
+export function Trouble({ title, hint, onRetry, children }: Props) {
   const text = useText();
   const colors = useColors();
   return (
     <SafeAreaView style={[layout.fill, { backgroundColor: colors.background }]}>
       <Page>
         <EmptyState icon="alert-circle-outline" title={title} hint={hint}>
-          <Button label={text.common.retry} onPress={onRetry} />
+          {onRetry && <Button label={text.common.retry} onPress={onRetry} />}
+          {children}
         </EmptyState>
       </Page>
     </SafeAreaView>

@@ -1,15 +1,19 @@
-import { useState } from 'react';
 import { useText } from '../../text/TextProvider';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Heading, Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import type { useImport } from './useImport';
+import type { Importer } from './useImport';
 
-export function ImportCard({ importer }: { importer: ReturnType<typeof useImport> }) {
+interface Props {
+  importer: Importer;
+  /** Kept by the screen, so that it is still there after a preview is cancelled. */
+  typed: string;
+  onType: (typed: string) => void;
+}
+
+export function ImportCard({ importer, typed, onType }: Props) {
   const { importing, common } = useText();
-  const [typed, setTyped] = useState('');
-
   return (
     <Card>
       <Heading>{importing.title}</Heading>
@@ -33,11 +37,11 @@ export function ImportCard({ importer }: { importer: ReturnType<typeof useImport
         multiline
         autoCapitalize="none"
         text={typed}
-        onChangeText={setTyped}
+        onChangeText={onType}
       />
-      {typed !== '' && (
+      {typed.trim() !== '' && (
         <ButtonRow>
-          <Button label={common.clear} look="secondary" onPress={() => setTyped('')} />
+          <Button label={common.clear} look="secondary" onPress={() => onType('')} />
           <Button label={importing.check} onPress={() => importer.checkText(typed)} />
         </ButtonRow>
       )}

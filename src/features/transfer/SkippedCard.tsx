@@ -37,7 +37,7 @@ export function SkippedCard({ skipped }: { skipped: SkippedItem[] }) {
       ))}
       {skipped.length > shownCount && (
         <TextButton
-          label={importing.showMore}
+          label={text.common.showMore}
           onPress={() => setShownCount(shownCount + SHOWN_AT_ONCE)}
         />
       )}

@@ -1,51 +1,76 @@
 import { Stack } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
 import { useItems } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
-import { Notice } from '../../ui/Notice';
+import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
-import { Progress } from '../../ui/Progress';
 import { Footer, Screen } from '../../ui/Screen';
-import { BackupCard, CsvCard, TextExportCard } from './ExportCards';
+import { TaskStatus } from '../../ui/TaskStatus';
+import { useTask } from '../../ui/useTask';
+import { ListReview } from '../lists/ListReview';
+import { BackupCard, SpreadsheetCard, TextExportCard } from './ExportCards';
 import { ImportCard } from './ImportCard';
 import { ImportResultCard } from './ImportResultCard';
+import { KeptCopiesCard } from './KeptCopiesCard';
 import { Preview } from './Preview';
 import { useImport } from './useImport';
 
 export function TransferScreen() {
   const text = useText();
   const hasItems = useItems().length > 0;
-  const importer = useImport();
-  const { preview, result, task } = importer;
+  // One task for the whole screen, so that any new action clears the last one's error.
+  const task = useTask();
+  const importer = useImport(task);
+  const { previewed, result, possibleList } = importer;
+  const [typed, setTyped] = useState('');
+  const [listText, setListText] = useState<string | null>(null);
 
-  // Back closes the preview. In the middle of an import it waits, or Undo would be lost unseen.
-  usePreventRemove(preview !== null, () => {
-    if (!task.busy) importer.cancel();
-  });
-
-  return (
-    <Screen>
-      <Stack.Screen options={{ title: preview ? text.importing.title : text.transfer.title }} />
-      {preview ? (
+  if (listText !== null) {
+    return (
+      <Screen>
+        <ListReview listText={listText} onCancel={() => setListText(null)} />
+      </Screen>
+    );
+  }
+  if (previewed) {
+    return (
+      <Screen>
         <Preview
-          preview={preview}
-          busy={task.busy}
-          onApply={(mode) => importer.apply(preview, mode)}
+          previewed={previewed}
+          task={task}
+          onApply={(mode, plan) => importer.apply(previewed, mode, plan)}
           onCancel={importer.cancel}
         />
-      ) : (
-        <Page>
-          {result && <ImportResultCard plan={result.plan} onUndo={() => importer.undo(result)} />}
-          {hasItems && <BackupCard />}
-          {hasItems && <TextExportCard />}
-          <ImportCard importer={importer} />
-          {hasItems && <CsvCard />}
-        </Page>
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: text.transfer.title }} />
+      <Page>
+        {result && (
+          <ImportResultCard plan={result.plan} onUndo={() => importer.goBackTo(result.copy)} />
+        )}
+        {hasItems && <BackupCard task={task} />}
+        {hasItems && <TextExportCard task={task} />}
+        <ImportCard importer={importer} typed={typed} onType={setTyped} />
+        <KeptCopiesCard
+          task={task}
+          onGoBack={importer.goBackTo}
+          onDeleted={importer.forgetResult}
+        />
+        {hasItems && <SpreadsheetCard task={task} />}
+      </Page>
       {(task.busy || task.failure !== null) && (
         <Footer>
-          {task.busy && <Progress label={text.transfer.working} percent={task.percent} />}
-          <Notice message={task.failure} />
+          <TaskStatus task={task} />
+          {possibleList !== null && (
+            <Button
+              label={text.lists.readAsList}
+              look="secondary"
+              onPress={() => setListText(possibleList)}
+            />
+          )}
         </Footer>
       )}
     </Screen>

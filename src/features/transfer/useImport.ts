@@ -1,129 +1,103 @@
-import { useEffect, useState } from 'react';
-import type { BackupRejection } from '../../domain/transfer/backupLayout';
+import { useState } from 'react';
+import { isTooLong } from '../../domain/lists/limits';
 import type { Rejection } from '../../domain/transfer/parseExport';
-import type { ImportMode, ImportPlan } from '../../domain/transfer/planImport';
+import {
+  updatedCount,
+  type ImportMode,
+  type ImportPlan,
+  type OwnData,
+} from '../../domain/transfer/planImport';
+import { useCurrentYear } from '../../services/Clock';
 import { useServices } from '../../services/ServicesContext';
-import { tidyUp } from '../../services/tidyUp';
-import type { AppPath } from '../../services/types';
-import { unpackBackup, type ImportSource } from '../../storage/backupFile';
-import { applyImport, previewImport, type ImportPreview } from '../../storage/importing';
-import { useCurrentYear, useInventory } from '../../storage/InventoryProvider';
-import type { Dictionary } from '../../text/en';
+import { importWithUndo, readImport, type PendingImport } from '../../storage/importing';
+import { useInventory } from '../../storage/InventoryProvider';
+import { storedPhotos } from '../../storage/photoFiles';
+import type { UndoCopy } from '../../storage/undoCopies';
 import { useText } from '../../text/TextProvider';
+import { nextFrame } from '../../ui/nextFrame';
 import { showToast } from '../../ui/toasts';
-import { useTask } from '../../ui/useTask';
+import type { Task } from '../../ui/useTask';
+import { NO_FILTER, useChangeFilter } from '../filter/FilterProvider';
+import { useImportFile } from './useImportFile';
 
-interface ImportResult {
-  plan: ImportPlan;
-  undo: () => Promise<void>;
+export interface Previewed extends PendingImport {
+  phone: OwnData;
+  /** It is one of the app's own copies, which the user is going back to. */
+  isUndo: boolean;
 }
 
-/** The steps of an import: read, preview, apply, and perhaps undo. */
-export function useImport() {
+/** The steps of an import: read, preview, apply. Undo is the same steps on an earlier copy. */
+export function useImport(task: Task) {
   const services = useServices();
-  const { files, documents, clipboard, confirm, newId } = services;
+  const { files, clipboard, confirm } = services;
   const { importing, common } = useText();
   const inventory = useInventory();
+  const changeFilter = useChangeFilter();
   const currentYear = useCurrentYear();
-  const task = useTask();
-  const [workFolder] = useState<AppPath>(() => `scratch/${newId()}`);
-  const [preview, setPreview] = useState<ImportPreview | null>(null);
-  // The latest first. Each can be undone in turn, so a second import keeps the first one's Undo.
-  const [results, setResults] = useState<ImportResult[]>([]);
+  const { kindIds } = inventory.catalog;
+  const importFile = useImportFile(kindIds, task);
+  const [previewed, setPreviewed] = useState<Previewed | null>(null);
+  const [result, setResult] = useState<{ plan: ImportPlan; copy: UndoCopy } | null>(null);
+  const [lastText, setLastText] = useState('');
 
-  // Undo ends with the screen, and only then may the photos that an import displaced go.
-  useEffect(() => {
-    return () => void inventory.sweepPhotos().then(() => tidyUp(files.remove(workFolder)));
-  }, [inventory, files, workFolder]);
+  const rejection = (reason: Rejection) => `${importing.notAnExport}\n${importing.causes[reason]}`;
 
-  async function showPreview(source: ImportSource, explain: (reason: Rejection) => string) {
-    await nextFrame();
-    const outcome = await previewImport(source, inventory, files, currentYear);
-    if (outcome.ok) setPreview(outcome.preview);
-    else task.fail(explain(outcome.reason));
+  const preview = (read: () => Promise<PendingImport | null>, isUndo = false) =>
+    task.run(importing.readFailed, async () => {
+      await nextFrame();
+      const pending = await read();
+      if (pending === null) return;
+      const phone = { ...inventory.state.getState(), photos: await storedPhotos(files) };
+      setPreviewed({ ...pending, phone, isUndo });
+    });
+
+  function readText(text: string): PendingImport | null {
+    setLastText(text);
+    const pending = readImport({ text, backup: null }, kindIds, currentYear);
+    if (pending.ok) return pending;
+    task.fail(text.trim() === '' ? importing.emptyClipboard : rejection(pending.reason));
+    return null;
   }
 
-  async function previewText(text: string, emptyMessage: string) {
-    const explain = (reason: Rejection) => `${importing.notAnExport}\n${importing.causes[reason]}`;
-    if (text.trim() === '') task.fail(emptyMessage);
-    else await showPreview({ text, photos: new Map() }, explain);
-  }
-
-  async function previewFile() {
-    await files.remove(workFolder);
-    const archive: AppPath = `${workFolder}/backup.zip`;
-    if (!(await documents.pick(archive))) return;
-
-    const backup = await unpackBackup(
-      services,
-      archive,
-      `${workFolder}/unpacked`,
-      task.reportProgress,
-    );
-    await tidyUp(files.remove(archive));
-    if (backup.ok) await showPreview(backup, (reason) => fileRejection(reason, importing));
-    else task.fail(fileRejection(backup.reason, importing));
-  }
-
-  const confirmReplace = ({ removed, updated }: ImportPlan) =>
+  const confirmReplace = (plan: ImportPlan) =>
     confirm({
       title: importing.replaceTitle,
-      message: importing.replaceMessage(removed.length, updated.length),
+      message: importing.replaceMessage(plan.removed.length, updatedCount(plan)),
       confirmLabel: importing.modes.replace,
       cancelLabel: common.cancel,
       destructive: true,
     });
 
-  async function apply(shown: ImportPreview, mode: ImportMode) {
-    const plan = shown.plans[mode];
-    if (mode === 'replace' && !(await confirmReplace(plan))) return;
+  async function apply(pending: PendingImport, mode: ImportMode, plan: ImportPlan) {
+    const overwrites = mode === 'replace' && plan.removed.length + updatedCount(plan) > 0;
+    if (overwrites && !(await confirmReplace(plan))) return;
 
-    const { undo } = await applyImport(shown, mode, inventory, task.reportProgress);
-    setResults([{ plan, undo }, ...results]);
-    setPreview(null);
+    await nextFrame();
+    const copy = await importWithUndo(services, inventory, pending, plan, task.reportProgress);
+    setResult({ plan, copy });
+    setPreviewed(null);
+    changeFilter(NO_FILTER);
     showToast(importing.done);
   }
 
-  async function undo(done: ImportResult) {
-    await done.undo();
-    setResults(results.slice(1));
-    showToast(importing.undone);
-  }
-
   return {
-    task,
-    preview,
-    result: results[0],
-    paste: () =>
-      task.run(importing.readFailed, async () =>
-        previewText(await clipboard.read(), importing.emptyClipboard),
-      ),
-    checkText: (typed: string) =>
-      task.run(importing.readFailed, () => previewText(typed, importing.emptyBox)),
-    openFile: () => task.run(importing.readFailed, previewFile),
-    apply: (shown: ImportPreview, mode: ImportMode) =>
-      task.run(importing.failed, () => apply(shown, mode)),
-    undo: (done: ImportResult) => task.run(importing.undoFailed, () => undo(done)),
-    cancel: () => setPreview(null),
+    previewed,
+    result,
+    /** A text that is no export at all may well be a list that the user keeps. */
+    possibleList:
+      task.failure === rejection('not-an-export') && !isTooLong(lastText) ? lastText : null,
+    paste: () => preview(async () => readText(await clipboard.read())),
+    checkText: (typed: string) => preview(async () => readText(typed)),
+    openFile: () => preview(importFile.pickAndRead),
+    goBackTo: ({ path }: UndoCopy) => preview(() => importFile.read(path), true),
+    apply: (pending: PendingImport, mode: ImportMode, plan: ImportPlan) =>
+      task.run(importing.failed, () => apply(pending, mode, plan)),
+    forgetResult: () => setResult(null),
+    cancel: () => {
+      setPreviewed(null);
+      task.fail(null);
+    },
   };
 }
 
-// Checking thousands of items holds the thread, so the progress indicator is drawn first.
-const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
-
-function fileRejection(
-  reason: Rejection | BackupRejection,
-  importing: Dictionary['importing'],
-): string {
-  switch (reason) {
-    case 'not-an-export':
-      return importing.fileRejections['not-a-backup'];
-    case 'cut-off':
-      return importing.fileRejections.damaged;
-    case 'newer-format':
-    case 'too-large':
-      return importing.causes[reason];
-    default:
-      return importing.fileRejections[reason];
-  }
-}
+export type Importer = ReturnType<typeof useImport>;

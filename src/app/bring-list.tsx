@@ -1,0 +1,1 @@
+export { BringListScreen as default } from '../features/lists/BringListScreen';

@@ -1,5 +1,0 @@
-import { useCatalog } from '../../storage/InventoryProvider';
-import { useText } from '../../text/TextProvider';
-import { createWording } from './wording';
-
-export const useWording = () => createWording(useText(), useCatalog());

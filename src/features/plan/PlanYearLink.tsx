@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import type { Timed } from '../../domain/timing/timing';
+import { dotted } from '../../text/facts';
+import { useText } from '../../text/TextProvider';
+import { useWording } from '../../text/useWording';
+import { Link } from '../../ui/Link';
+import { PlanYearSheet } from './PlanYearSheet';
+
+/** Says when an item is next replaced, and opens the choice of another year. */
+export function PlanYearLink({ timed, brief = false }: { timed: Timed; brief?: boolean }) {
+  const { plan, common } = useText();
+  const wording = useWording();
+  const [planning, setPlanning] = useState(false);
+  const when = wording.next(timed);
+  const briefly = timed.next ? plan.brief[timed.next.reason](timed.next.year) : when;
+  return (
+    <>
+      <Link
+        icon="calendar-edit"
+        label={brief ? briefly : dotted([when, plan.planAYear])}
+        spoken={common.sentence([plan.planAYear, wording.title(timed.item), when])}
+        onPress={() => setPlanning(true)}
+      />
+      {planning && <PlanYearSheet timed={timed} onClose={() => setPlanning(false)} />}
+    </>
+  );
+}

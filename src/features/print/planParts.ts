@@ -1,0 +1,96 @@
+import { amountOf, isPricePaid, totalOf } from '../../domain/plan/amount';
+import { planBudget } from '../../domain/plan/budget';
+import type { Bar } from '../../domain/timing/bar';
+import type { BarName, Timed } from '../../domain/timing/timing';
+import { dotted } from '../../text/facts';
+import { yen } from '../../text/numbers';
+import { type Markup, markup, table, type Content, type TableColumn } from './html';
+import type { Paper } from './printout';
+
+export function itemsPart({ timed, withPrices, text, wording }: Paper): Markup {
+  const columns: TableColumn[] = [
+    { heading: text.print.item },
+    { heading: text.print.year, look: 'narrow' },
+    { heading: text.bar.shortTitle.use, look: 'narrow' },
+    { heading: text.bar.shortTitle.parts, look: 'narrow' },
+    ...(withPrices ? [{ heading: text.print.amount, look: 'amount' } as const] : []),
+  ];
+
+  function barCell(bar: Bar | null, name: BarName): Content {
+    if (bar === null) return '–';
+    const status = bar.status !== 'ok' && markup`<b>${text.status[bar.status]}</b>`;
+    const isOwn = bar.figure.source === null && markup`<small>${wording.sourceLabel(null)}</small>`;
+    return lines([wording.end(bar, name), status, isOwn]);
+  }
+
+  const rows = timed.map((entry): Content[] => {
+    const { item, use, parts, next } = entry;
+    const amountYen = amountOf(item);
+    return [
+      lines([
+        markup`<b>${wording.title(item)}</b>`,
+        dotted(wording.facts(item, item.model, item.place)),
+      ]),
+      lines(wording.bothYears(item)),
+      lines([
+        barCell(use, 'use'),
+        next?.reason === 'planned' && markup`<b>${wording.next(entry)}</b>`,
+      ]),
+      barCell(parts, 'parts'),
+      lines([
+        amountYen === null ? '–' : yen(amountYen),
+        isPricePaid(item) && markup`<small>${text.print.pricePaid}</small>`,
+      ]),
+    ];
+  });
+  const total = [
+    markup`<b>${text.plan.total}</b>`,
+    '',
+    '',
+    '',
+    markup`<b>${yen(totalOf(timed))}</b>`,
+  ];
+
+  return markup`<section>
+    <h2>${text.print.parts.items}</h2>
+    ${table(columns, withPrices ? [...rows, total] : rows)}
+  </section>`;
+}
+
+export function budgetPart({ timed, savedYen, withPrices, now, text, wording }: Paper): Markup {
+  const { plan, common } = text;
+  const { years, undated, undatedYen, withoutAmount, monthlyYen, later } = planBudget(
+    timed,
+    savedYen,
+    now,
+  );
+  const columns: TableColumn[] = [
+    { heading: text.print.year, look: 'narrow' },
+    { heading: text.print.parts.items },
+    ...(withPrices ? [{ heading: plan.total, look: 'amount' } as const] : []),
+  ];
+  const names = (entries: Timed[]) =>
+    common.sentence(entries.map(({ item }) => wording.fullTitle(item))) || '–';
+  const rows = years.map(({ year, items, totalYen }): Content[] => [
+    common.year(year),
+    names(items),
+    yen(totalYen),
+  ]);
+  if (undated.length > 0) rows.push([plan.noDate, names(undated), yen(undatedYen)]);
+
+  const allYen = years.reduce((sum, { totalYen }) => sum + totalYen, undatedYen);
+  const total = [markup`<b>${plan.total}</b>`, '', markup`<b>${yen(allYen)}</b>`];
+  const saving = markup`
+    <p><b>${common.labelled(plan.monthly, yen(monthlyYen))}</b> ${later && dotted([plan.until(later.afterYear, now.getFullYear()), plan.thereafter(yen(later.monthlyYen))])}</p>
+    <p>${dotted([common.labelled(plan.saved, yen(savedYen)), withoutAmount.length > 0 && plan.coversSome(withoutAmount.length)])}</p>`;
+
+  return markup`<section class="together">
+    <h2>${text.print.parts.budget}</h2>
+    ${withPrices && saving}
+    ${table(columns, withPrices ? [...rows, total] : rows)}
+    ${withPrices && markup`<small>${plan.method}</small>`}
+  </section>`;
+}
+
+const lines = (contents: Content[]) =>
+  contents.filter(Boolean).map((line) => markup`<div>${line}</div>`);
