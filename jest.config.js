@@ -9,9 +9,11 @@ const untranspiledPackages = [
   '@op-engineering/op-sqlite',
 ];
 
-const project = (platform) => ({
+const project = (platform, timeZone) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/zonedEnvironment.js',
+  testEnvironmentOptions: { timeZone },
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
@@ -25,7 +27,8 @@ const project = (platform) => ({
 });
 
 module.exports = {
-  projects: [project('ios'), project('android')],
+  // UTC+14 and UTC−11, so that a day which moves with the time zone fails one or the other.
+  projects: [project('ios', 'Pacific/Kiritimati'), project('android', 'Pacific/Pago_Pago')],
   // The routes compile inside the first screen test.
   testTimeout: 180_000,
 };

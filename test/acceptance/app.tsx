@@ -10,8 +10,10 @@ import { aPhone, type Phone } from '../phone';
 
 type Name = string | RegExp;
 
-/** Lets storage, navigation and the next few frames finish. */
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Lets storage and navigation finish. A tap after this is not part of a double tap. */
+export const settle = () => wait(500);
 
 export async function start(phone: Phone): Promise<Phone> {
   const wrapper = ({ children }: { children: ReactNode }) => (
@@ -43,6 +45,14 @@ export async function tap(name: Name, role = 'button') {
   await settle();
 }
 
+/** Presses a button at a spot on the screen, and lets only 200 ms pass. */
+export async function tapQuickly(name: Name, pageY = 700, role = 'button') {
+  const control = topmost().getByRole(role, { name });
+  fireEvent(control, 'pressIn', { nativeEvent: { pageX: 200, pageY } });
+  fireEvent.press(control);
+  await wait(200);
+}
+
 export async function tapLabelled(label: string) {
   fireEvent.press(screen.getByLabelText(label));
   await settle();
@@ -58,6 +68,16 @@ export async function type(label: Name, text: string) {
 
 export async function chooseYear(label: string, year: number) {
   fireEvent(screen.UNSAFE_getByProps({ prompt: label }), 'valueChange', String(year));
+  await settle();
+}
+
+export async function chooseDay(label: string, day: string) {
+  await tap(new RegExp(`^${label},`));
+  await type('Date picker', day);
+}
+
+export async function leaveField(label: Name) {
+  fireEvent(screen.getByLabelText(label), 'blur');
   await settle();
 }
 
@@ -105,15 +125,31 @@ export function spoken(role: string, name?: Name): string[] {
 
 /** The titles of the cards or timeline rows on screen, in order. */
 export const shownTitles = () =>
-  spoken('button', /Typical replacement/).map((sentence) => sentence.split(',')[0]);
+  spoken('button', /Typical replacement|No data/).map((sentence) => sentence.split(',')[0]);
 
 export function failNextWrite({ database }: Phone) {
   jest.spyOn(database, 'executeBatch').mockRejectedValueOnce(new Error('database or disk is full'));
 }
 
-export async function openTransfer(items: Item[]) {
-  const phone = await openApp(items);
+export async function goToTransfer() {
   await openTab('Settings');
   await tap(/^Transfer/);
+}
+
+export async function openTransfer(items: Item[]) {
+  const phone = await openApp(items);
+  await goToTransfer();
   return phone;
+}
+
+export async function pasteIntoTransfer(text: string, ontoItems: Item[] = []) {
+  const phone = await openTransfer(ontoItems);
+  phone.outside.clipboard = text;
+  await tap('Paste');
+  return phone;
+}
+
+export async function chooseReplace() {
+  await tap('Replace', 'radio');
+  await tap('Replace');
 }

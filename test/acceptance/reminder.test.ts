@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { anItem } from '../builders';
-import { beginEditing, openApp, openTab, restart, returnToForeground, tap } from './app';
+import { anItem, aRecord } from '../builders';
+import { beginEditing, openApp, openTab, restart, returnToForeground, tap, wait } from './app';
 
-const toggleReminder = () => tap('Yearly reminder', 'switch');
+const toggleReminder = () => tap('Reminders', 'switch');
 
 // Its parts bar ends in 2029, and its use bar in 2033.
 async function openSettings() {
@@ -14,16 +14,16 @@ async function openSettings() {
 test('the reminder is off until the user turns it on', async () => {
   const { outside } = await openSettings();
 
-  expect(screen.getByRole('switch', { name: 'Yearly reminder' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
   expect(outside.schedule).toEqual([]);
 });
 
-test('turning it on schedules each January in which a bar turns', async () => {
+test('turning it on schedules each January in which something changes', async () => {
   const { outside } = await openSettings();
   await toggleReminder();
 
   expect(outside.schedule.map(({ date }) => date)).toEqual(
-    [2028, 2030, 2032, 2034].map((year) => new Date(year, 0, 5, 10)),
+    [2028, 2030, 2033].map((year) => new Date(year, 0, 5, 10)),
   );
 });
 
@@ -31,7 +31,9 @@ test('a reminder gives a count, not names', async () => {
   const { outside } = await openSettings();
   await toggleReminder();
 
-  expect(outside.schedule[0]?.body).toBe('1 item turned Consider soon or Past this year.');
+  expect(outside.schedule[0]?.body).toBe(
+    'This year brings a new status or a replacement for 1 item.',
+  );
 });
 
 test('turning it off empties the schedule', async () => {
@@ -58,7 +60,58 @@ test('a schedule that the phone dropped is rebuilt at the next start', async () 
   phone.outside.schedule = [];
   await restart(phone);
 
-  expect(phone.outside.schedule).toHaveLength(4);
+  expect(phone.outside.schedule).toHaveLength(3);
+});
+
+test('the card shows the next date', async () => {
+  await openSettings();
+  await toggleReminder();
+
+  expect(screen.getByText('Next: 5 January 2028')).toBeVisible();
+});
+
+test('the same switch covers warranties and refrigerant checks, the soonest first', async () => {
+  const records = [aRecord({ type: 'check', day: '2027-05-31' })];
+  const { outside } = await openApp([
+    anItem({ kindId: 'ice-machine', warrantyEnd: '2028-03-30', records }),
+  ]);
+  await openTab('Settings');
+  await toggleReminder();
+
+  expect(outside.schedule).toMatchObject([
+    { title: 'A refrigerant check is due', date: new Date(2027, 7, 31, 10) },
+    { title: 'A warranty ends in 30 days', date: new Date(2028, 1, 29, 10) },
+  ]);
+});
+
+test('the card keeps showing a failure to schedule', async () => {
+  const { services } = await openSettings();
+  jest.spyOn(services.notifications, 'replaceSchedule').mockRejectedValue(new Error('No alarms'));
+  await toggleReminder();
+  await wait(60_000);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't schedule/);
+});
+
+test.each([true, false])(
+  'turning it on leads to the phone’s settings only where unused apps are paused: %s',
+  async (pauses) => {
+    const { services, outside } = await openSettings();
+    services.notifications.pausesUnusedApps = pauses;
+    await toggleReminder();
+
+    expect(outside.settingsOpened).toBe(pauses);
+  },
+);
+
+test('the message goes once notifications are allowed after a refusal', async () => {
+  const { outside } = await openSettings();
+  outside.notificationsAllowed = false;
+  await toggleReminder();
+  outside.notificationsAllowed = true;
+  await returnToForeground();
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('a denied permission is explained, and the switch stays off', async () => {
@@ -67,7 +120,7 @@ test('a denied permission is explained, and the switch stays off', async () => {
   await toggleReminder();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Notifications are not allowed/);
-  expect(screen.getByRole('switch', { name: 'Yearly reminder' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
 });
 
 test('a permission that is withdrawn later is explained too', async () => {

@@ -73,6 +73,44 @@ test('each value that the label lacks is marked "not found"', async () => {
   expect(screen.getAllByText('not found')).toHaveLength(2);
 });
 
+test('a field that is filled in is no longer marked', async () => {
+  await scan(['2013年製', 'パナソニック株式会社']);
+  await type('Model number', 'AB-123');
+
+  expect(screen.queryByText('not found')).toBeNull();
+});
+
+test.each([
+  ['扇風機', 'Electric fan', 7],
+  ['ルームエアコン', 'Air conditioner', null],
+])(
+  'a label’s design life is taken only where the kind has no figure: %s',
+  async (name, kind, customUseYears) => {
+    const phone = await scan([
+      name,
+      '品番 AB-123',
+      '【製造年】2019年',
+      '【設計上の標準使用期間】7年',
+    ]);
+    await tap(kind);
+    await tap('Confirm');
+    await tap('Save');
+
+    expect(await phone.storedItems()).toMatchObject([{ customUseYears }]);
+  },
+);
+
+test('a scan can go straight on to the next label', async () => {
+  const phone = await scan(FRIDGE_PLATE);
+  await confirmAsRefrigerator();
+  await tap('Save and scan next');
+  await tap('Take a photo');
+  await confirmAsRefrigerator();
+  await tap('Save');
+
+  expect(await phone.storedItems()).toHaveLength(2);
+});
+
 test('of several years, none is chosen for the user', async () => {
   await scan(['製造 2019年', '製造 2020年']);
 

@@ -7,14 +7,14 @@ import { card, openApp, restart, shownTitles, start, tap } from './app';
 
 async function aPhoneWithAStrayPhoto() {
   const phone = await aPhone([anItem({ photoUri: 'photos/kept.jpg' })]);
-  await phone.services.files.writeText('documents/photos/stray.jpg', 'picture');
+  await phone.services.files.writeText('documents/photos/stray.jpg', 'stray');
   return phone;
 }
 
 test('a start sweeps the photo files that no item names', async () => {
   const phone = await start(await aPhoneWithAStrayPhoto());
 
-  expect(phone.photoFiles()).toEqual(['kept.jpg']);
+  expect(phone.photos()).toEqual(['photos/kept.jpg']);
 });
 
 test('a start removes a label’s photo left behind by a killed app', async () => {
@@ -57,7 +57,7 @@ describe('when the database fails to open', () => {
   test('no photo is swept', async () => {
     const phone = await failToStart();
 
-    expect(phone.photoFiles()).toEqual(['kept.jpg', 'stray.jpg']);
+    expect(phone.photos()).toEqual(['photos/kept.jpg', 'stray']);
   });
 });
 

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { strToU8 } from 'fflate';
+import { anItem, aPhotoUri } from '../builders';
+import { aPhone } from '../phone';
+import { filesUnder } from '../standIns/memoryFiles';
+import { aBackup } from '../transfers';
+import { goToTransfer, openApp, restart, settle, shownTitles, start, tap } from './app';
+
+const DAMAGED = 'Your data is damaged';
+
+const items = Array.from({ length: 40 }, () => anItem({ photoUri: aPhotoUri() }));
+const emptied = () => new Uint8Array();
+
+async function startAfter(damage: (file: Uint8Array) => Uint8Array) {
+  const phone = await aPhone(items);
+  phone.changeDatabaseFile(damage);
+  return start(phone);
+}
+
+async function restartAfter(...statements: string[]) {
+  const phone = await openApp([anItem()]);
+  await phone.database.executeBatch(statements.map((sql) => [sql]));
+  return restart(phone);
+}
+
+describe.each([
+  ['emptied', emptied],
+  ['cut by its last 100 bytes', (file: Uint8Array) => file.slice(0, -100)],
+  ['cut in half', (file: Uint8Array) => file.slice(0, file.length / 2)],
+  ['overwritten', (file: Uint8Array) => file.fill(7)],
+])('a database that was %s', (_, damage) => {
+  test('is reported as damaged, also after Retry', async () => {
+    await startAfter(damage);
+    await tap('Retry');
+
+    expect(screen.getByText(DAMAGED)).toBeVisible();
+  });
+
+  test('costs no photo', async () => {
+    expect((await startAfter(damage)).photos()).toHaveLength(40);
+  });
+});
+
+test('a backup can be restored from that screen', async () => {
+  const phone = await startAfter(emptied);
+  phone.outside.fileToPick = await aBackup(items.slice(0, 2));
+  await tap('Restore a backup');
+  await settle();
+
+  expect(shownTitles()).toHaveLength(2);
+  expect(phone.photos()).toHaveLength(2);
+});
+
+test('a file that is no backup leaves everything where it was', async () => {
+  const phone = await startAfter(emptied);
+  phone.outside.fileToPick = strToU8('hello');
+  await tap('Restore a backup');
+
+  expect(phone.photos()).toHaveLength(40);
+});
+
+describe('starting empty', () => {
+  async function startEmpty() {
+    const phone = await startAfter(emptied);
+    await tap('Start empty');
+    await settle();
+    return phone;
+  }
+
+  test('sets the database and every photo aside', async () => {
+    const { disk } = await startEmpty();
+
+    expect(filesUnder(disk, 'documents/set-aside')).toHaveLength(1 + 40);
+  });
+
+  test('lets the user delete those files later', async () => {
+    const { disk } = await startEmpty();
+    await goToTransfer();
+    await tap('Delete these copies');
+
+    expect([...disk.keys()]).toEqual([]);
+  });
+});
+
+test.each([
+  "UPDATE makers SET json = '{' WHERE position = 0",
+  'DROP TABLE kinds',
+  "UPDATE settings SET json = '{'",
+])('after %s, the items still open', async (sql) => {
+  await restartAfter(sql);
+
+  expect(shownTitles()).toEqual(['Refrigerator']);
+});
+
+describe('an item of an unknown kind', () => {
+  const unknownKind = "UPDATE items SET kindId = 'hoverboard'";
+
+  test('is damage, if no later catalog has been here', async () => {
+    await restartAfter(unknownKind);
+
+    expect(screen.getByText(DAMAGED)).toBeVisible();
+  });
+
+  test('is from a newer version, if one has', async () => {
+    await restartAfter(
+      unknownKind,
+      `UPDATE settings SET json = '"2027.10"' WHERE key = 'catalogVersion'`,
+    );
+
+    expect(screen.getByText('Your data is from a newer version')).toBeVisible();
+  });
+});
