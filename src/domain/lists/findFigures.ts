@@ -1,7 +1,7 @@
 import { isDay, type Day } from '../days';
 import { yearOfEra } from '../eras';
 import { parseYen } from '../item/typedNumbers';
-import { blankOut, byStart, spanOf, type Span } from './spans';
+import { blankOut, blankOutMatches, byStart, spanOf, type Span } from './spans';
 
 /** A date, a number of years or a price, before anything is known about what it is for. */
 export interface Figure extends Span {
@@ -33,6 +33,13 @@ const firstNumber = ([number]: string[]) => Number(number);
 const afterTheYear = ([, month, day]: string[]) => [month, day];
 const yen = ([amount = '']: string[]) => parseYen(amount) ?? NaN;
 const unclear = () => NaN;
+
+/** Up to 九十九. */
+function numberInKanji(numerals: string): number {
+  const digit = (kanji: string) => (kanji.length > 1 ? NaN : '〇一二三四五六七八九'.indexOf(kanji));
+  const [tens = '', ones] = numerals.split('十');
+  return ones === undefined ? digit(tens) : digit(tens || '一') * 10 + digit(ones || '〇');
+}
 
 /** 14 is 2014 and 98 is 1998. */
 function fullYear(digits = ''): number {
@@ -137,11 +144,11 @@ const SHAPES: Shape[] = [
   },
   // 14年6月 and 14年購入 may count from 2000 or from the start of an era.
   { type: 'date', pattern: /\b\d\d?年(?:\d\d?月|(?=に?購入|頃|ごろ))/, value: unclear },
-  // 2014 or 6/2014 by itself; but not AY-2010, 2000W or the edition in "MacBook Air (M1, 2020)".
+  // 2014 or 6/2014 by itself; but not AY-2010 or 2000W.
   {
     type: 'date',
     pattern:
-      /\b(?=\d)(?<![A-Za-z]-|[#×]|(?:Pro|Air|mini|iMac|M\d|inch),? ?\(?)(?:\d\d?\/)?(19[5-9]\d|20[0-7]\d)(?![\w×番型回枚個時]|-[A-Za-z])/,
+      /\b(?=\d)(?<![A-Za-z]-|[#×])(?:\d\d?\/)?(19[5-9]\d|20[0-7]\d)(?![\w×番型回枚個時]|-[A-Za-z])/,
     value: firstNumber,
   },
   {
@@ -161,6 +168,12 @@ const SHAPES: Shape[] = [
     pattern: /(\d\d?)(?<!\d{3}) ?(?:年(?:間|半|\d\d?[かカヶケヵ]月)?|years?\b|yrs?\b)/,
     value: firstNumber,
   },
+  // 三年, 十五年, 二十年; but not 数十年, 二、三年 or 平成十年.
+  {
+    type: 'duration',
+    pattern: /(?<![〇一二三四五六七八九十百千数何和成]、?)([一二三四五六七八九十]{1,3})年[間半]?/,
+    value: ([numerals = '']) => numberInKanji(numerals),
+  },
   // 69,800 and 69800 without a sign; but "Latitude 5420" and 1200W are no prices.
   {
     type: 'price',
@@ -170,12 +183,15 @@ const SHAPES: Shape[] = [
   },
 ];
 
-const MAY_HOLD_A_FIGURE = /\d|[昨去今来]年|元年|おととし/;
+const MAY_HOLD_A_FIGURE = /[\d年]|おととし/;
+// The year in "MacBook Air (M1, 2020)" or iPad Pro 11インチ(2020) is part of the name.
+const EDITION =
+  /(?:Pro|Air|mini|iMac|\bM\d)(?:[ (]*[\d.]{2,4}[ -]?(?:インチ|inch))?,? ?\(?20\d\d(?![\d./年-]| 年)/g;
 
 /** From left to right. */
 export function findFigures(text: string, currentYear: number): Figure[] {
   const figures: Figure[] = [];
-  let rest = text;
+  let rest = blankOutMatches(text, EDITION);
   let mayHoldMore = MAY_HOLD_A_FIGURE.test(rest);
   for (const { type, pattern, value: valueOf, monthAndDay } of SHAPES) {
     while (mayHoldMore) {

@@ -8,6 +8,8 @@ const DESCRIBES =
 const DESCRIBED = /^[ァ-ー一-鿿]{1,5}(?:[式型製用室]|付き?|部屋)(?![ァ-ー一-鿿])/;
 // The start of one more noun: 冷蔵庫マグネット, 冷蔵庫の中身.
 const JAPANESE_NOUN_FOLLOWS = /^の?(?=[ァ-ヺ一-鿿])/;
+// The same in another script: 照明のかさ, PCのCPU; but not テレビのみ or 冷蔵庫のNR-F500T.
+const POSSESSION_FOLLOWS = /^の(?!み)(?=[ぁ-ゖ]|[a-z]+(?![\w-]))/i;
 // "TV antenna", but not "TV in the den".
 const ENGLISH_NOUN_FOLLOWS =
   /^ (?!(?:with|for|from|and|was|bought|purchased|installed|replaced?|about|needs?)\b)(?=[a-z]{3,}(?![\w-]))/i;
@@ -31,7 +33,10 @@ function isNoun({ start, end, term }: Word, next: Word | undefined, text: string
   if (term.role === 'line' || (term.kindId !== null && DESCRIBED.test(after))) return true;
 
   const isEnglish = /[a-z]$/.test(term.folded);
-  const gap = JAPANESE_NOUN_FOLLOWS.exec(after) ?? (isEnglish && ENGLISH_NOUN_FOLLOWS.exec(after));
+  const gap =
+    JAPANESE_NOUN_FOLLOWS.exec(after) ??
+    POSSESSION_FOLLOWS.exec(after) ??
+    (isEnglish && ENGLISH_NOUN_FOLLOWS.exec(after));
   if (!gap) return true;
   // An unknown noun would be the last one, and パソコン関連 is a heading.
   return next?.start === end + gap[0].length && next.term.role !== 'title';

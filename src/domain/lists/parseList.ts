@@ -5,7 +5,7 @@ import type { Context } from './readLine';
 import { readNote } from './readNote';
 import { readTable } from './readTable';
 import { recogniseName } from './recogniseName';
-import { topicOf } from './sections';
+import { hasAYear, topicOf } from './sections';
 import { splitRecords, type ListRecord } from './splitRecords';
 
 /** A table with its row of headings, or the lines between tables. */
@@ -28,12 +28,19 @@ const DIGITS = /[\d０-９]{2}/;
 /** Reads a note, pasted cells, CSV text or a Markdown table. Every line is in some row's text. */
 export function parseList(text: string, catalog: Catalog, currentYear: number): ListRow[] {
   const context: Context = { catalog, currentYear, topic: 'purchase' };
-  const [top = [], ...others] = blocksOf(splitRecords(text), catalog).map((block) =>
-    rowsOf(block, context),
-  );
-  // Lines above a table that name no kind are its title.
-  const isTitle = others.length > 0 && top.every((row) => row.kindId === null);
-  return [isTitle ? top.map(asHeading) : top, ...others].flat().map(withinLimits);
+  return blocksOf(splitRecords(text), catalog)
+    .flatMap((block, index, blocks) => {
+      const rows = rowsOf(block, context);
+      const isAboveTable = block.header === null && index < blocks.length - 1;
+      return isAboveTable && isTitle(rows) ? rows.map(asHeading) : rows;
+    })
+    .map(withinLimits);
+}
+
+/** Lines that name no kind, or a single one that gives no year, price or maker: ## Phones. */
+function isTitle(rows: ListRow[]): boolean {
+  const isBare = (row: ListRow) => !hasAYear(row) && (row.pricePaidYen ?? row.makerId) === null;
+  return rows.every((row) => row.kindId === null || (rows.length === 1 && isBare(row)));
 }
 
 function rowsOf({ header, records }: Block, context: Context): ListRow[] {

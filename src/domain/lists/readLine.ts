@@ -3,7 +3,7 @@ import { blankRow, type LeftOut, type ListRow } from './listRow';
 import { nameParts } from './nameParts';
 import { readFacts, type Facts, type Topic } from './readFacts';
 import { MAX_READ_LENGTH, readName, type NameReading } from './recogniseName';
-import { blankOut, normalise } from './spans';
+import { blankOut, blankOutMatches, normalise } from './spans';
 
 export interface Context {
   catalog: Catalog;
@@ -26,6 +26,8 @@ const MARKDOWN_LINK = /\[([^[\]]*)\]\((http[^()]*)\)/g;
 const ADDRESS = /https?:\/\/\S+/g;
 const TOTAL =
   /[合小総累]計|総額|^[\s【(]*計(?![一-鿿])|全部で|合わせて|トータル|\b(?:sub|grand )?total\b|^sum\b/i;
+// Markdown's way to cross out what is no longer owned.
+const STRUCK_OUT = /^~~.+~~/;
 // Labels whose value went into a field: メーカー: followed by a blanked-out maker.
 const SPENT_LABEL =
   /(?:メーカー名?|型番|型式|品番|(?:設置)?場所|品名|\b(?:brand|maker|model|location)) ?:? ?(?=\t)/gi;
@@ -36,7 +38,7 @@ const LONE_PARTICLE = /^(?:[のはにでをがと]|です。?|in|on|for|the|in t
 /** Reads one item from text without headings, by the shapes and the words in it. */
 export function readLine(text: string, { catalog, currentYear, topic }: Context): LineReading {
   const plain = plainText(text.slice(0, MAX_READ_LENGTH));
-  const readable = plain.replace(ADDRESS, (address) => '\t'.repeat(address.length));
+  const readable = blankOutMatches(plain, ADDRESS);
   const facts = readFacts(readable, topic, currentYear);
   const wording = blankOut(readable, facts.all);
   const name = readName(wording, catalog);
@@ -65,7 +67,7 @@ export function whyLeftOut(text: string, { head }: NameReading): LeftOut | null 
   // 合計(エアコン含む) is a total, and エアコン 合計12万円 an item.
   const total = TOTAL.exec(text);
   if (total && (!head?.term.kindId || total.index <= head.end)) return 'total';
-  return head?.term.role === 'not-item' ? 'not-an-item' : null;
+  return head?.term.role === 'not-item' || STRUCK_OUT.test(text) ? 'not-an-item' : null;
 }
 
 /** What is left between the blanked-out spans, without the punctuation that joined them. */

@@ -38,6 +38,7 @@ test.each([
   ['-----', 'heading'],
   ['合計 461,800円', 'total'],
   ['エアコン取付工事 2020年', 'not-an-item'],
+  ['- ~~加湿器 2012年~~', 'not-an-item'],
 ])('%s is left out as a %s', (line, leftOut) => {
   expect(lastRow(line)).toMatchObject({ leftOut, kindId: null });
 });
@@ -127,3 +128,27 @@ test('under a title about lifespans, a date is still a purchase', () => {
     pricePaidYen: 60_000,
   });
 });
+
+test.each([
+  ['八年', 2019],
+  ['十二年くらい', 2015],
+  ['二十年前', 2007],
+  ['五六年', null],
+  ['平成十年', null],
+])('an age may be written in kanji: %s', (age, purchaseYear) => {
+  expect(lastRow(`こたつ ${age}`)).toMatchObject({ purchaseYear });
+});
+
+test.each([
+  ['iPad Air 13インチ(2024)', null],
+  ['テレビ 43インチ(2024)', 2024],
+])('a year that names an edition is no purchase: %s', (line, purchaseYear) => {
+  expect(lastRow(line)).toMatchObject({ purchaseYear });
+});
+
+test.each(['掃除機 東芝 2011 → 日立 2020', '掃除機 東芝が壊れて日立に'])(
+  'of an earlier maker and a later one, the later is owned: %s',
+  (line) => {
+    expect(lastRow(line)).toMatchObject({ makerId: 'hitachi' });
+  },
+);

@@ -144,3 +144,9 @@ test('a year stays approximate whichever column comes first', () => {
     purchaseApprox: true,
   });
 });
+
+test('a kind by itself above a table is its title', () => {
+  const rows = parse('## Tablets', '| Item | Bought |', '| iPad | 2022 |');
+
+  expect(rows.map((row) => row.leftOut)).toEqual(['heading', 'heading', null]);
+});

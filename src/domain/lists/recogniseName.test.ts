@@ -55,3 +55,11 @@ test.each([
 ])('the kind decides between sister companies: %s', (name, makerId) => {
   expect(makerOf(name)).toBe(makerId);
 });
+
+test('a word may be spread out to fill its column', () => {
+  expect(kindOf('除　湿　機')).toBe('dehumidifier');
+});
+
+test.each(['炊飯器のふた', 'パソコンのGPU'])('%s is a part, not the thing', (name) => {
+  expect(kindOf(name)).toBeNull();
+});

@@ -20,6 +20,8 @@ export interface NameReading extends Recognised {
 /** No name is this long. Reading no further keeps one huge line from stalling the app. */
 export const MAX_READ_LENGTH = 400;
 
+// Between the maker of an earlier one and that of today's: 東芝 → 日立, 東芝が壊れて今は日立.
+const GAVE_WAY = /[→⇒➡]|[-=]>|壊れ|現在|今は/;
 const NARROWINGS = listWords.narrowings.map((rule) => ({ ...rule, words: rule.words.map(fold) }));
 
 /** The kind and the maker of a thing as someone would call it: パナのドラム洗濯機. */
@@ -82,9 +84,10 @@ function findBrand(text: string, words: Word[], usualMakerIds: readonly string[]
     !word.term.isEveryday ||
     usualMakerIds.includes(word.term.makerId ?? '') ||
     (usualMakerIds.length === 0 && standsFirst(word, text));
-  return (
-    words.find((word) => word.term.role === 'maker' && isMeant(word)) ??
-    words.find((word) => word.term.role === 'line') ??
-    null
+  const brands = words.filter(
+    (word) => word.term.role === 'line' || (word.term.role === 'maker' && isMeant(word)),
   );
+  const lastStart = brands.at(-1)?.start;
+  const current = brands.filter(({ end }) => !GAVE_WAY.test(text.slice(end, lastStart)));
+  return current.find(({ term }) => term.role === 'maker') ?? current[0] ?? null;
 }

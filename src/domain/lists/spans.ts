@@ -6,10 +6,14 @@ export interface Span {
 
 // NFKC would make エアコン②2015年 into エアコン22015年.
 const ALL_BUT_CIRCLED_NUMBERS = /[^①-⑳]+/g;
+// 冷 蔵 庫, spread out to fill its column.
+const SPREAD_OUT_WORD = /(?<!\S)(?:[ァ-ー一-鿿] ){2,}[ァ-ー一-鿿](?![ぁ-ー一-鿿])/g;
 
 /** One width for digits, letters and kana. Every pattern in this folder expects it. */
 export const normalise = (text: string) =>
-  text.replace(ALL_BUT_CIRCLED_NUMBERS, (run) => run.normalize('NFKC'));
+  text
+    .replace(ALL_BUT_CIRCLED_NUMBERS, (run) => run.normalize('NFKC'))
+    .replace(SPREAD_OUT_WORD, (word) => word.replaceAll(' ', ''));
 
 export const textOf = (text: string, { start, end }: Span) => text.slice(start, end);
 
@@ -29,3 +33,6 @@ export function blankOut(text: string, spans: readonly Span[]): string {
     text,
   );
 }
+
+export const blankOutMatches = (text: string, pattern: RegExp) =>
+  text.replace(pattern, (match) => '\t'.repeat(match.length));
