@@ -44,6 +44,9 @@ const HEADINGS = [
     'pricePaidYen',
     /(?:購入|取得|支払|買った).{0,2}(?:額|価格|費|単価|値段)|買値|purchase(?:price|cost|amount)|paid/,
   ],
+  // Prices that nobody paid.
+  ['other', /(?:目安|参考|希望|実勢|販売|売却|買取)の?(?:価格|金額|値段|費用)/],
+  ['other', /(?:価格|金額|値段|費用).{0,3}(?:目安|帯)/],
   ['pricePaidYen', /単価|unitprice/],
   ['pricePaidYen', /価格|金額|値段|費用|price|^cost|^amount/],
   [

@@ -11,6 +11,7 @@ const FEWEST_HIRAGANA_IN_A_SENTENCE = 4;
 const MOST_HIRAGANA_IN_A_NAME = 12;
 // The メーカー of メーカー:日立.
 const LABEL = /^([^:\t\d]{1,16})[:\t]|^([^\s\d]{2,8}) /;
+const LABEL_AND_VALUE = /^[^:]{1,12}:./;
 const ONE_EACH = ['makerId', 'purchaseYear', 'mfgYear', 'plannedYear', 'pricePaidYen'] as const;
 const REMARK_MARK = /^\s*[※→⇒(（└]/;
 const BULLET = /^[\s・•*+#>■□●○◆◇▼▶★☆-]*/;
@@ -38,8 +39,8 @@ export function isDetailOf(item: LineReading, line: LineReading): boolean {
   if (line.row.leftOut === 'total') return false;
   if (line.name.kindId !== null) return spellsOut(item, line);
   if (REMARK_MARK.test(line.row.text)) return true;
-  const isNextBullet = bulletOf(item).trim() !== '' && !standsUnder(item, line);
-  if (line.name.head || contradicts(item, line) || (line.name.brand && isNextBullet)) return false;
+  if (line.name.head || contradicts(item, line)) return false;
+  if (line.name.brand && isNextBullet(item, line)) return false;
 
   const saysSomething = line.facts.all.length > 0 || line.name.brand || line.row.model;
   if (namesNothing(line) && saysSomething) return true;
@@ -59,6 +60,7 @@ export function isUnitOf(item: LineReading, line: LineReading): boolean {
 function spellsOut(item: LineReading, line: LineReading): boolean {
   const [general, exact] = [item.name.kindId, line.name.kindId];
   if (!isBareName(item) || (general !== exact && !narrowsTo(general, exact))) return false;
+  if (isNextBullet(item, line) || (item.row.place && line.row.place)) return false;
   return line.name.brand !== null || standsUnder(item, line);
 }
 
@@ -76,6 +78,14 @@ export function isLabelledDetail({ plain, name }: LineReading): boolean {
   return !name.head?.term.kindId || (name.head.start > label.length && field !== 'plannedYear');
 }
 
+/** カラー:白 describes the item above, unless the list names its things that way: 冷蔵庫:日立. */
+export function isLabelledRemark(item: LineReading, line: LineReading): boolean {
+  if (line.name.kindId !== null || line.name.brand || line.facts.all.length > 0) return false;
+  const namesThingsByLabel = item.name.head?.start === 0 && LABEL_AND_VALUE.test(item.plain);
+  const isSibling = isNextBullet(item, line) || (namesThingsByLabel && !standsUnder(item, line));
+  return LABEL_AND_VALUE.test(line.plain) && !isSibling;
+}
+
 const isBareName = ({ facts, name }: LineReading) => facts.all.length === 0 && name.brand === null;
 
 const bulletOf = ({ row }: LineReading) => BULLET.exec(row.text)?.[0] ?? '';
@@ -83,3 +93,6 @@ const bulletOf = ({ row }: LineReading) => BULLET.exec(row.text)?.[0] ?? '';
 const indentOf = ({ row }: LineReading) => row.text.length - row.text.trimStart().length;
 
 const standsUnder = (item: LineReading, line: LineReading) => bulletOf(item) !== bulletOf(line);
+
+const isNextBullet = (item: LineReading, line: LineReading) =>
+  bulletOf(item).trim() !== '' && !standsUnder(item, line);

@@ -26,8 +26,8 @@ const MARKDOWN_LINK = /\[([^[\]]*)\]\((http[^()]*)\)/g;
 const ADDRESS = /https?:\/\/\S+/g;
 const TOTAL =
   /[合小総累]計|総額|^[\s【(]*計(?![一-鿿])|全部で|合わせて|トータル|\b(?:sub|grand )?total\b|^sum\b/i;
-// Markdown's way to cross out what is no longer owned.
-const STRUCK_OUT = /^~~.+~~/;
+// ~~テレビ~~, struck out in Markdown, and テレビ(売却済み); but not 前のは処分済み.
+const NO_LONGER_OWNED = /^~~.+~~|[\s:(→](?:譲渡|売却|処分|廃棄)済/;
 // Labels whose value went into a field: メーカー: followed by a blanked-out maker.
 const SPENT_LABEL =
   /(?:メーカー名?|型番|型式|品番|(?:設置)?場所|品名|\b(?:brand|maker|model|location)) ?:? ?(?=\t)/gi;
@@ -67,7 +67,7 @@ export function whyLeftOut(text: string, { head }: NameReading): LeftOut | null 
   // 合計(エアコン含む) is a total, and エアコン 合計12万円 an item.
   const total = TOTAL.exec(text);
   if (total && (!head?.term.kindId || total.index <= head.end)) return 'total';
-  return head?.term.role === 'not-item' || STRUCK_OUT.test(text) ? 'not-an-item' : null;
+  return head?.term.role === 'not-item' || NO_LONGER_OWNED.test(text) ? 'not-an-item' : null;
 }
 
 /** What is left between the blanked-out spans, without the punctuation that joined them. */

@@ -39,6 +39,7 @@ test.each([
   ['合計 461,800円', 'total'],
   ['エアコン取付工事 2020年', 'not-an-item'],
   ['- ~~加湿器 2012年~~', 'not-an-item'],
+  ['加湿器 2012年（売却済み）', 'not-an-item'],
 ])('%s is left out as a %s', (line, leftOut) => {
   expect(lastRow(line)).toMatchObject({ leftOut, kindId: null });
 });
@@ -152,3 +153,20 @@ test.each(['掃除機 東芝 2011 → 日立 2020', '掃除機 東芝が壊れ�
     expect(lastRow(line)).toMatchObject({ makerId: 'hitachi' });
   },
 );
+
+test.each([
+  ['・扇風機', '・扇風機 山善'],
+  ['エアコン(和室)', 'エアコン(書斎) ダイキン'],
+])('%s and %s are two things', (first, second) => {
+  expect(parse(first, second)).toHaveLength(2);
+});
+
+test('a label that is not known does not end an item’s details', () => {
+  expect(parse('■洗濯機', 'カラー：白', '購入日：2018/5/3')).toMatchObject([
+    { kindId: 'washer', purchaseYear: 2018, note: 'カラー：白' },
+  ]);
+});
+
+test('where things are named before a colon, an unknown one is a thing too', () => {
+  expect(parse('洗濯機：日立', 'ろくろ：もらいもの')).toHaveLength(2);
+});

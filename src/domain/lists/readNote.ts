@@ -4,6 +4,7 @@ import {
   contradicts,
   isDetailOf,
   isLabelledDetail,
+  isLabelledRemark,
   isProse,
   isSentenceAboutAnItem,
   isUnitOf,
@@ -81,6 +82,7 @@ function roleOf(line: Line, open: Entry | undefined, section: Section): Role {
   if (isYearHeading(line, open, section)) return 'heading';
   if (open && isUnitOf(open.first, line)) return 'unit';
   if (open && isDetailOf(open.first, line)) return line.name.kindId === null ? 'detail' : 'unit';
+  if (open && isLabelledRemark(open.first, line)) return 'remark';
   return isSectionHeading(line) ? 'heading' : 'item';
 }
 

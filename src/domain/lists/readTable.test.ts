@@ -150,3 +150,7 @@ test('a kind by itself above a table is its title', () => {
 
   expect(rows.map((row) => row.leftOut)).toEqual(['heading', 'heading', null]);
 });
+
+test.each(['参考価格', '金額の目安', '買取金額'])('%s is no price paid', (heading) => {
+  expect(lastRow(`品名,${heading}`, 'テレビ,8万')).toMatchObject({ pricePaidYen: null });
+});
