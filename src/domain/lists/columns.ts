@@ -48,7 +48,7 @@ const HEADINGS = [
   ['other', /(?:目安|参考|希望|実勢|販売|売却|買取)の?(?:価格|金額|値段|費用)/],
   ['other', /(?:価格|金額|値段|費用).{0,3}(?:目安|帯)/],
   ['pricePaidYen', /単価|unitprice/],
-  ['pricePaidYen', /価格|金額|値段|費用|price|^cost|^amount/],
+  ['pricePaidYen', /価格|金額|値段|費用|price|cost|^amount/],
   [
     'mfgYear',
     /製造[年日時]|^(?:製造|年製)$|年式|manufactured|manufacture(?!r)|^mfg(?:year|date)|^modelyear|^made$/,
@@ -79,9 +79,11 @@ const HEADINGS = [
     /^(?:name|title|item|product|appliance|device|equipment|asset)s?$|^(?:[商製]品|アイテム|もの|内容)$/,
   ],
   ['kind', /^(?:品目|項目|家電|家電製品|電化製品|家具家電|機器|設備)名?$/],
-  ['kind', /^(?:カテゴリー?|分類|区分|ジャンル|category|type|producttype)$/],
+  ['kind', /^(?:小分類|サブカテゴリー?|subcategory)$/],
+  ['kind', /^(?:家電|[商製]品|機器|中)?(?:カテゴリー?|分類|区分|ジャンル|種類|種別)$/],
+  ['kind', /^(?:item|asset|product|device|appliance)?(?:category|type)$/],
   ['note', /^(?:メモ|備考欄?|コメント|notes?|memo|comments?|remarks?)$/],
-  ['note', /^(?:説明|詳細|description)$/],
+  ['description', /^(?:説明|詳細|摘要|(?:item)?description)$/],
 ] as const;
 
 export type Field = (typeof HEADINGS)[number][0] | 'unknown';
@@ -106,8 +108,8 @@ export function columnsOf(cells: readonly string[]): Column[] | null {
 
   const ranks = cells.map(rankOf);
   const fields = ranks.map((rank): Field => HEADINGS[rank]?.[0] ?? 'unknown');
-  const claims = fields.map((field, index) => ({
-    field: field === 'pricePaidYen' && isPriceOfPlan(cells, fields, index) ? 'budgetYen' : field,
+  const claims = fields.map((_, index) => ({
+    field: fieldAmong(fields, index, cells),
     rank: ranks[index] ?? 0,
     heading: (cells[index] ?? '').trim().replace(HOMEBOX_PREFIX, ''),
   }));
@@ -131,10 +133,17 @@ function rankOf(cell: string): number {
   return HEADINGS.findIndex(([, pattern]) => pattern.test(letters));
 }
 
+/** What a column holds where that depends on the other columns. */
+function fieldAmong(fields: Field[], index: number, cells: readonly string[]): Field {
+  const field = fields[index] ?? 'unknown';
+  if (field === 'description') return fields.includes('name') ? 'note' : 'name';
+  return field === 'pricePaidYen' && isPriceOfPlan(cells, fields, index) ? 'budgetYen' : field;
+}
+
 /** A plain 金額 is a budget beside the planned year, or in a table that has only plans. */
 function isPriceOfPlan(cells: readonly string[], fields: Field[], index: number): boolean {
   if (/購入|取得|purchase|paid/i.test(cells[index] ?? '')) return false;
   if (fields[index - 1] === 'plannedYear') return true;
   const looksAhead = fields.includes('plannedYear') || cells.some((cell) => /寿命|耐用/.test(cell));
-  return looksAhead && !fields.includes('purchaseYear');
+  return looksAhead && !fields.includes('purchaseYear') && !fields.includes('age');
 }

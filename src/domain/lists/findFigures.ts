@@ -79,6 +79,8 @@ const SHAPES: Shape[] = [
       /(\d{1,5}(?:\.\d+)? ?(?:万(?:\d千|\d?,?\d{3}(?![\d年/.]))?|千))(?! ?(?:km|キロ|画素)) ?円?/,
     value: yen,
   },
+  // 12,8000円 and 128、000円 are slips.
+  { type: 'price', pattern: /\b(?<![./-])\d{1,3}(?:,\d{4}|、\d{3})円/, value: unclear },
   // 69,800円, 69800 yen
   {
     type: 'price',
@@ -101,10 +103,10 @@ const SHAPES: Shape[] = [
     value: ([era = '', year = '']) => yearOfEra(era, year),
     monthAndDay: ([, , month, day]) => [month, day],
   },
-  // H26 by itself; but "EOS R5" is a model.
+  // H26 by itself; but "EOS R5" is a model, and R32 a refrigerant.
   {
     type: 'date',
-    pattern: /([HR])(?<![\w-].|[A-Za-z] .)(\d\d?)(?![\w.-])/,
+    pattern: /(H|R(?![2-9]\d))(?<![\w-].|[A-Za-z] .)(\d\d?)(?![\w.-])/,
     value: ([era = '', year = '']) => yearOfEra(era, year),
   },
   // 2014/6/10, 2014.6, 2014-06-10T09:00:00Z
@@ -186,7 +188,7 @@ const SHAPES: Shape[] = [
 const MAY_HOLD_A_FIGURE = /[\d年]|おととし/;
 // The year in "MacBook Air (M1, 2020)" or iPad Pro 11インチ(2020) is part of the name.
 const EDITION =
-  /(?:Pro|Air|mini|iMac|\bM\d)(?:[ (]*[\d.]{2,4}[ -]?(?:インチ|inch))?,? ?\(?20\d\d(?![\d./年-]| 年)/g;
+  /(?:Pro|Air|mini|iMac|\bM\d|Office)(?:[ (]*[\d.]{2,4}[ -]?(?:インチ|inch))?,? ?\(?20\d\d(?![\d./年-]| 年)/g;
 
 /** From left to right. */
 export function findFigures(text: string, currentYear: number): Figure[] {

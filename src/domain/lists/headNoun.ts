@@ -3,7 +3,7 @@ import type { Word } from './findWords';
 
 // 製氷機つき, テレビ用, 工事費込み, 紙パック式: the word describes something else.
 const DESCRIBES =
-  /^ ?(?:付|つき|込|こみ|含|別|用(?![品紙])|式|対応|内蔵|搭載|機能|な[しい]|あり|不要|し[たて]|する)/;
+  /^ ?(?:付|つき|[費料代]?(?:込|こみ|含|別)|用(?![品紙])|式|対応|内蔵|搭載|機能|な[しい]|あり|不要|し[たて]|する)/;
 // 掃除機充電式, エアコン勉強部屋: what follows describes the word.
 const DESCRIBED = /^[ァ-ー一-鿿]{1,5}(?:[式型製用室]|付き?|部屋)(?![ァ-ー一-鿿])/;
 // The start of one more noun: 冷蔵庫マグネット, 冷蔵庫の中身.
@@ -13,7 +13,9 @@ const POSSESSION_FOLLOWS = /^の(?!み)(?=[ぁ-ゖ]|[a-z]+(?![\w-]))/i;
 // "TV antenna", but not "TV in the den".
 const ENGLISH_NOUN_FOLLOWS =
   /^ (?!(?:with|for|from|and|was|bought|purchased|installed|replaced?|about|needs?)\b)(?=[a-z]{3,}(?![\w-]))/i;
-const PHRASE_BREAK = /[\t\n,、。:;()[\]【】/|→+&・]|\.\.| - | (?:with|for|and|in|w\/) /i;
+const ONLY_LATIN = /^[\s -~]+$/;
+// 冷蔵庫(製氷機), "fridge with ice maker"
+const PHRASE_BREAK = /[\t\n,、。:;()[\]【】/|→+&・]|\.\.| - | (?:with|for|and|or|in|w\/) /i;
 // 冷蔵庫 右開き 製氷機: words set apart from the name describe it.
 const SET_APART = / .*[^ -~]|[^ -~].* /;
 const SUBJECT_MARK = /[がはを]/;
@@ -32,7 +34,7 @@ function isNoun({ start, end, term }: Word, next: Word | undefined, text: string
   if (isCounter || DESCRIBES.test(after)) return false;
   if (term.role === 'line' || (term.kindId !== null && DESCRIBED.test(after))) return true;
 
-  const isEnglish = /[a-z]$/.test(term.folded);
+  const isEnglish = ONLY_LATIN.test(text.slice(Math.max(0, start - 1), end)); // not ノートPC
   const gap =
     JAPANESE_NOUN_FOLLOWS.exec(after) ??
     POSSESSION_FOLLOWS.exec(after) ??

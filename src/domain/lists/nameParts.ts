@@ -22,7 +22,7 @@ const SHORT_BRACKET = /^ ?\([^()\t]{1,8}\)/;
 const MAKER_SUFFIX = /^(?:社?製(?![氷造品]))?の?/;
 const LABELLED_MAKER = /(?:メーカー|maker|brand) ?: ?([^\s,、()/]+)/i;
 const BETWEEN_PLACES = /^[ の]?$/;
-const PARTICLES = /^[のはにでを](?![ぁ-ゖ])|(?<![ぁ-ゖ])[のはをがも]$/g;
+const PARTICLES = /^[のはにでを](?![ぁ-ゖ])|(?<![ぁ-ゖ])[のはをがも]$| (?:in|on|from)$/g;
 
 /** Takes a name apart. In `text`, dates and prices are already blanked out. */
 export function nameParts(text: string, { words, head, brand }: NameReading): NameParts {

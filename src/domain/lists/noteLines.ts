@@ -17,11 +17,18 @@ const REMARK_MARK = /^\s*[※→⇒(（└]/;
 const BULLET = /^[\s・•*+#>■□●○◆◇▼▶★☆-]*/;
 
 export function isProse(line: LineReading): boolean {
-  if (line.name.kindId !== null && bulletOf(line).trim() !== '') return false;
+  if (startsLikeAnItem(line)) return false;
   const opening = OPENING.exec(line.plain)?.[0] ?? '';
   const hiraganaCount = opening.match(HIRAGANA)?.length ?? 0;
   if (hiraganaCount < FEWEST_HIRAGANA_IN_A_SENTENCE) return false;
   return SENTENCE_GRAMMAR.test(opening) || hiraganaCount > MOST_HIRAGANA_IN_A_NAME;
+}
+
+/** ・冷蔵庫 or 冷蔵庫2015年, however the line goes on. */
+function startsLikeAnItem(line: LineReading): boolean {
+  const { kindId, head } = line.name;
+  const runsIntoAFigure = head?.start === 0 && head.end === line.facts.all[0]?.start;
+  return kindId !== null && (bulletOf(line).trim() !== '' || runsIntoAFigure);
 }
 
 /** 冷蔵庫は2015年に買いました。 */
@@ -36,7 +43,6 @@ export const namesNothing = ({ row, name }: LineReading) => name.head === null &
 
 /** Whether a line goes on about the item above it. */
 export function isDetailOf(item: LineReading, line: LineReading): boolean {
-  if (line.row.leftOut === 'total') return false;
   if (line.name.kindId !== null) return spellsOut(item, line);
   if (REMARK_MARK.test(line.row.text)) return true;
   if (line.name.head || contradicts(item, line)) return false;
@@ -49,11 +55,11 @@ export function isDetailOf(item: LineReading, line: LineReading): boolean {
   return isIndented || Boolean(continuesBareName && saysSomething);
 }
 
-/** Under エアコン, each of リビング 2015年 and 寝室 2018年 is one air conditioner. */
-export function isUnitOf(item: LineReading, line: LineReading): boolean {
-  const { place } = line.row;
-  const startsWithPlace = place !== null && line.plain.startsWith(place);
-  return startsWithPlace && isBareName(item) && line.name.head === null && hasAYear(line.row);
+/** Under エアコン, each of リビング 2015年 and 日立 6万円 is one air conditioner. */
+export function isUnitOf(item: LineReading, { row, plain, name }: LineReading): boolean {
+  const saysWhich = name.brand?.start === 0 || (row.place !== null && plain.startsWith(row.place));
+  const hasAFigure = hasAYear(row) || row.pricePaidYen !== null;
+  return isBareName(item) && name.head === null && saysWhich && hasAFigure;
 }
 
 /** ■テレビ, and below it ソニー ブラビア 2019年. */

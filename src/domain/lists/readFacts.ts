@@ -31,7 +31,9 @@ const SEVERAL_UNITS = /(?<!\d)[2-9][台脚個](?!目)|(?<!\d ?)×\s?[2-9](?!\d)/
 /** The years and prices of one item. Where two figures could fill a field, neither does. */
 export function readFacts(text: string, heading: Topic, currentYear: number): Facts {
   const topic = heading === 'purchase-then-plan' ? 'purchase' : heading;
-  const all = explainFigures(text, findFigures(text, currentYear));
+  const all = explainFigures(text, findFigures(text, currentYear)).map((fact): Fact =>
+    isPurchaseToCome(fact, currentYear) ? { ...fact, purpose: 'plan' } : fact,
+  );
   const having = (type: Fact['type'], purpose: Purpose) =>
     all.filter((fact) => fact.type === type && fact.purpose === purpose);
   const upTo = (lastYear: number, fact?: Fact) =>
@@ -81,6 +83,10 @@ export function readFacts(text: string, heading: Topic, currentYear: number): Fa
   };
 }
 
+/** 2031年 買い替え */
+const isPurchaseToCome = ({ type, purpose, value }: Fact, currentYear: number) =>
+  type === 'date' && purpose === 'purchase' && value > currentYear;
+
 function choosePrices(text: string, all: Fact[], topic: Topic, bought?: Fact, planned?: Fact) {
   const prices = all.filter((fact) => fact.type === 'price');
   // Beside a list price or a fee, a bare price may be the rest or the sum.
@@ -106,7 +112,7 @@ function choosePrices(text: string, all: Fact[], topic: Topic, bought?: Fact, pl
       (price) => price.purpose === 'unsaid' && impliedPurpose(price) === purpose,
     );
     const price = theOnly(firstFilled(said, implied));
-    return price && price.value <= MAX_BUDGET_YEN ? price : undefined;
+    return price && price.value > 0 && price.value <= MAX_BUDGET_YEN ? price : undefined;
   }
 
   return { paid: priceFor('purchase'), budget: priceFor('plan') };

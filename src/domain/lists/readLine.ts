@@ -24,8 +24,9 @@ const BULLETS =
   /^(?:[\s・•*+#>※①-⑳←-⇿─-➿⭐〇\uFE0F-]|[\uD83C-\uD83E].|\[[ x]\]|\(?\d{1,3}(?:\)|[.、](?!\d)|\t| (?![\d年万円y]|inch)))+/;
 const MARKDOWN_LINK = /\[([^[\]]*)\]\((http[^()]*)\)/g;
 const ADDRESS = /https?:\/\/\S+/g;
+// 合計, 計 3万円, 全部で20万円 and Subtotal; but not 計量器.
 const TOTAL =
-  /[合小総累]計|総額|^[\s【(]*計(?![一-鿿])|全部で|合わせて|トータル|\b(?:sub|grand )?total\b|^sum\b/i;
+  /[合小総累]計|総額|^[\s【(]*計(?![一-鿿])|全部で|^[し締]めて|合わせて(?=.{0,2}\d)|トータル|\b(?:sub|grand )?total\b|^sum\b/i;
 // ~~テレビ~~, struck out in Markdown, and テレビ(売却済み); but not 前のは処分済み.
 const NO_LONGER_OWNED = /^~~.+~~|[\s:(→](?:譲渡|売却|処分|廃棄)済/;
 // Labels whose value went into a field: メーカー: followed by a blanked-out maker.

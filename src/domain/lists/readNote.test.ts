@@ -170,3 +170,62 @@ test('a label that is not known does not end an item’s details', () => {
 test('where things are named before a colon, an unknown one is a thing too', () => {
   expect(parse('洗濯機：日立', 'ろくろ：もらいもの')).toHaveLength(2);
 });
+
+test.each(['合計 9万円', '合計：9万円', 'しめて9万円になりました。'])(
+  'a total leaves the item above it alone: %s',
+  (total) => {
+    expect(parse('こたつ 2万円', total)).toMatchObject([
+      { pricePaidYen: 20_000, note: null },
+      { leftOut: 'total' },
+    ]);
+  },
+);
+
+test('a name that runs into its year is an item, however chatty the rest', () => {
+  expect(lastRow('こたつ 2015年', '扇風機2010年まだまだ元気です。音もしずかです。')).toMatchObject({
+    kindId: 'fan',
+  });
+});
+
+test('under a kind, each maker with a figure is one item', () => {
+  expect(parse('テレビ', '・ソニー 9万円', '・シャープ 2018年')).toMatchObject([
+    { kindId: 'tv', makerId: 'sony', pricePaidYen: 90_000 },
+    { kindId: 'tv', makerId: 'sharp', purchaseYear: 2018 },
+  ]);
+});
+
+test('a replacement in a year to come is a plan', () => {
+  expect(lastRow('テレビ 2021年購入 2031年買い替え')).toMatchObject({
+    purchaseYear: 2021,
+    plannedYear: 2031,
+  });
+});
+
+test.each(['2018年に壊れて買い替え', '9年で故障 2018年購入'])(
+  'the breakdown of the last one does not hide the purchase: %s',
+  (words) => {
+    expect(lastRow(`テレビ ${words}`)).toMatchObject({ purchaseYear: 2018 });
+  },
+);
+
+test.each(['5万円台', '5,9800円', '59、800円', '0円'])(
+  '%s gives no price, and goes to the note',
+  (price) => {
+    expect(lastRow(`テレビ ${price}`)).toMatchObject({ pricePaidYen: null, note: price });
+  },
+);
+
+test('a refrigerant’s name is no year', () => {
+  expect(lastRow('エアコン R32')).toMatchObject({ plannedYear: null });
+});
+
+test('a price that includes the fitting is the item’s', () => {
+  expect(lastRow('食洗機 工事費込 14万円')).toMatchObject({
+    kindId: 'dishwasher',
+    pricePaidYen: 140_000,
+  });
+});
+
+test('the end of a very long line about several things is kept', () => {
+  expect(lastRow(`テレビ、こたつ ${'長い話 '.repeat(110)}おわり`)?.note).toContain('おわり');
+});

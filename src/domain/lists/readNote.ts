@@ -77,6 +77,7 @@ export function joinCells({ text, cells }: ListRecord): string {
 }
 
 function roleOf(line: Line, open: Entry | undefined, section: Section): Role {
+  if (line.row.leftOut === 'total') return 'item';
   if (isProse(line)) return roleOfProse(line, open);
   if (open && isLabelledDetail(line)) return 'detail';
   if (isYearHeading(line, open, section)) return 'heading';

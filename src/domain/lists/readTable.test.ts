@@ -154,3 +154,23 @@ test('a kind by itself above a table is its title', () => {
 test.each(['参考価格', '金額の目安', '買取金額'])('%s is no price paid', (heading) => {
   expect(lastRow(`品名,${heading}`, 'テレビ,8万')).toMatchObject({ pricePaidYen: null });
 });
+
+test('a description is the name where no column is', () => {
+  expect(lastRow('Description,Brand', 'Chest freezer,Haier')).toMatchObject({ kindId: 'freezer' });
+});
+
+test('a description beside a name is a note', () => {
+  expect(lastRow('Name,Description', 'Freezer,Noisy')).toMatchObject({ note: 'Noisy' });
+});
+
+test('the narrowest category gives the kind', () => {
+  expect(lastRow('分類,小分類,品名', '家電,除湿機,CV-71')).toMatchObject({
+    kindId: 'dehumidifier',
+  });
+});
+
+test('beside an age and a lifespan, a plain price is the price paid', () => {
+  expect(lastRow('品名,価格,寿命,使用年数', 'テレビ,8万,10,4')).toMatchObject({
+    pricePaidYen: 80_000,
+  });
+});

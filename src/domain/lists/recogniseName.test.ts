@@ -63,3 +63,7 @@ test('a word may be spread out to fill its column', () => {
 test.each(['炊飯器のふた', 'パソコンのGPU'])('%s is a part, not the thing', (name) => {
   expect(kindOf(name)).toBeNull();
 });
+
+test('Latin words after a Japanese name only describe it', () => {
+  expect(kindOf('ノートPC Ryzen')).toBe('computer');
+});

@@ -1,6 +1,6 @@
 import type { ListRow } from './listRow';
 import { readLine, type Context, type LineReading } from './readLine';
-import { narrowsTo } from './recogniseName';
+import { MAX_READ_LENGTH, narrowsTo } from './recogniseName';
 import { blankOut, spanOf } from './spans';
 
 const BRACKETED = /\([^()]*\)/g;
@@ -8,7 +8,11 @@ const SEPARATOR = /[、,・/+&]|(?<![ぁ-ゖ])と(?![ぁ-ゖ])| and /g;
 
 /** A row for each thing in 2020年:加湿器、プリンター. Null for a line about one thing. */
 export function severalOnALine(line: LineReading, context: Context): ListRow[] | null {
-  const parts = partsOf(line).map((part) => readLine(part, context));
+  // Only the start of a very long line was read. The rest stays with the last thing.
+  const unread = line.row.text.slice(MAX_READ_LENGTH);
+  const parts = partsOf(line).map((part, index, { length }) =>
+    readLine(index === length - 1 ? part + unread : part, context),
+  );
   const [first, second] = parts;
   if (!first || !second || parts.some(({ name }) => name.head === null)) return null;
   if (parts.length === 2 && areOneThing(first, second)) return null;
