@@ -8,12 +8,14 @@ export interface Word extends Span {
 
 const LETTER = /[a-z]/;
 const LETTER_OR_DIGIT = /[a-z\d]/;
+const KATAKANA_OR_KANJI = /[ァ-ヺ一-鿿]/;
 const PLURAL_ENDING = /^s(?![a-z])/;
 // The seam in iPhoneSE and MacBookPro.
 const CAMEL_CASE_SEAM = /^[a-z][A-Z]$/;
 // What makes two or three letters part of a code: the PC of PC-98, NP-PC10, W40PC and PC1200.
 const CODE_BEFORE = /[a-z\d]-$|[a-z]\d+$/;
 const CODE_AFTER = /^(?:-[a-z]*\d|\d{3})/;
+// Two kana of one script, unless the second is a particle: the アイ of アイス.
 const SAME_KANA_SEAM = /^(?:[ァ-ヺー]{2}|[ぁ-ゖ](?![のはがとをも])[ぁ-ゖ])$/;
 
 /** The known words of a text, from left to right, taking the longest at each place. */
@@ -28,9 +30,21 @@ export function findWords(text: string, catalog: Catalog): Word[] {
       let end = start + term.folded.length;
       if (PLURAL_ENDING.test(folded.slice(end, end + 2))) end += 1;
       const word = { start, end, term };
-      if (!isInsideLatinWord(word, text, folded)) return word;
+      if (!isInsideLatinWord(word, text, folded) && !cutsIntoAKind(word)) return word;
     }
     return undefined;
+  }
+
+  /** ベッドマット is a word, but would take the start of the マットレス in ベッドマットレス. */
+  function cutsIntoAKind({ start, end, term }: Word): boolean {
+    if (term.role === 'line' || !KATAKANA_OR_KANJI.test(text.charAt(end))) return false;
+    for (let inside = start + 1; inside < end; inside++) {
+      const longest = terms
+        .get(folded.charAt(inside))
+        ?.find((other) => folded.startsWith(other.folded, inside));
+      if (longest?.kindId && inside + longest.folded.length > end) return true;
+    }
+    return false;
   }
 
   let position = 0;
