@@ -145,7 +145,7 @@ const SHAPES: Shape[] = [
     value: ([year]) => fullYear(year),
   },
   // 14年6月 and 14年購入 may count from 2000 or from the start of an era.
-  { type: 'date', pattern: /\b\d\d?年(?:\d\d?月|(?=に?購入|頃|ごろ))/, value: unclear },
+  { type: 'date', pattern: /\b\d\d?年(?: ?\d\d?月|(?=に?購入|頃|ごろ))/, value: unclear },
   // 2014 or 6/2014 by itself; but not AY-2010 or 2000W.
   {
     type: 'date',
@@ -176,11 +176,11 @@ const SHAPES: Shape[] = [
     pattern: /(?<![〇一二三四五六七八九十百千数何和成]、?)([一二三四五六七八九十]{1,3})年[間半]?/,
     value: ([numerals = '']) => numberInKanji(numerals),
   },
-  // 69,800 and 69800 without a sign; but "Latitude 5420" and 1200W are no prices.
+  // 69,800 and 69800 without a sign; but "XPS 13 9310" and 1200W are no prices.
   {
     type: 'price',
     pattern:
-      /\b(?<![#×-]|\d\.)([1-9]\d{0,2}(?:,\d{3}){1,2}|[1-9]\d{3,5}0|(?<![A-Za-z] )(?!20)[1-9]\d\d0)(?:\.00)?(?![\w×番型回枚個時ポ-]|\.\d)/,
+      /\b(?<![#×-]|\d\.)([1-9]\d{0,2}(?:,\d{3}){1,2}|[1-9]\d{3,5}0|(?<![A-Za-z]\d? (?:\d\d )?)(?!20)[1-9]\d\d0)(?:\.00)?(?![\w×番型回枚個時ポ-]|\.\d)/,
     value: yen,
   },
 ];

@@ -1,7 +1,7 @@
-import { fieldOf } from './columns';
+import { fieldOf, type Field } from './columns';
 import type { LineReading } from './readLine';
-import { narrowsTo } from './recogniseName';
-import { hasAYear } from './sections';
+import { makerOrSister, narrowsTo } from './recogniseName';
+import { hasAYear, MARKED_AS_HEADING } from './sections';
 
 // A list's line breaks after the name. A sentence runs on.
 const OPENING = /^[^\s:(→。]*。?/;
@@ -46,7 +46,7 @@ export function isDetailOf(item: LineReading, line: LineReading): boolean {
   if (line.name.kindId !== null) return spellsOut(item, line);
   if (REMARK_MARK.test(line.row.text)) return true;
   if (line.name.head || contradicts(item, line)) return false;
-  if (line.name.brand && isNextBullet(item, line)) return false;
+  if (isNamedByBrand(item, line)) return false;
 
   const saysSomething = line.facts.all.length > 0 || line.name.brand || line.row.model;
   if (namesNothing(line) && saysSomething) return true;
@@ -56,32 +56,58 @@ export function isDetailOf(item: LineReading, line: LineReading): boolean {
 }
 
 /** Under エアコン, each of リビング 2015年 and 日立 6万円 is one air conditioner. */
-export function isUnitOf(item: LineReading, { row, plain, name }: LineReading): boolean {
+export function isUnitOf(item: LineReading, line: LineReading): boolean {
+  const { row, plain, name } = line;
+  if (!isBareName(item) || name.head !== null || isNamedByBrand(item, line)) return false;
   const saysWhich = name.brand?.start === 0 || (row.place !== null && plain.startsWith(row.place));
-  const hasAFigure = hasAYear(row) || row.pricePaidYen !== null;
-  return isBareName(item) && name.head === null && saysWhich && hasAFigure;
+  return saysWhich && (hasAYear(row) || row.pricePaidYen !== null);
+}
+
+/** Below テレビ 2019年, a line that says ダイソン is another thing, not the maker of the TV. */
+function isNamedByBrand(item: LineReading, line: LineReading): boolean {
+  const { brand, makerId } = line.name;
+  if (brand === null || standsUnder(item, line)) return false;
+  if (isNextBullet(item, line)) return true;
+  const completesBareName = isBareName(item) && (line.facts.all.length > 0 || line.row.model);
+  if (completesBareName) return false;
+
+  const { usualMakerIds } = item.name;
+  const meantId = makerOrSister(makerId, usualMakerIds);
+  return meantId !== null && usualMakerIds.length > 0 && !usualMakerIds.includes(meantId);
 }
 
 /** ■テレビ, and below it ソニー ブラビア 2019年. */
 function spellsOut(item: LineReading, line: LineReading): boolean {
   const [general, exact] = [item.name.kindId, line.name.kindId];
-  if (!isBareName(item) || (general !== exact && !narrowsTo(general, exact))) return false;
+  if (general !== exact && !narrowsTo(general, exact)) return false;
+  if (!isBareName(item) || item.row.note !== null) return false;
   if (isNextBullet(item, line) || (item.row.place && line.row.place)) return false;
   return line.name.brand !== null || standsUnder(item, line);
+}
+
+/** 【テレビ・オーディオ】 above other things is their heading, and no item. */
+export function headsAGroup(above: LineReading, line: LineReading): boolean {
+  const isMarked = ({ row }: LineReading) => MARKED_AS_HEADING.test(row.text);
+  return isBareName(above) && isMarked(above) && !isMarked(line) && line.row.kindId !== null;
 }
 
 /** Two makers, purchase years or prices belong to two things. */
 export const contradicts = (item: LineReading, line: LineReading) =>
   ONE_EACH.some((field) => item.row[field] !== null && line.row[field] !== null);
 
-/** メモ:製氷機が不調 is a detail, whatever it names. 品名:冷蔵庫 starts an item. */
-export function isLabelledDetail({ plain, name }: LineReading): boolean {
+/** The field that a line's label names: 購入日:2015. Null where the line starts a thing of its own. */
+export function labelledField({ plain, name: { head } }: LineReading): Field | null {
   const [, beforeColon, beforeSpace] = LABEL.exec(plain) ?? [];
   const label = beforeColon ?? beforeSpace ?? '';
   const field = fieldOf(label);
-  if (plain.endsWith(':') || ['unknown', 'name', 'kind'].includes(field)) return false;
-  // 冷蔵庫(保証あり):2015年 and 買い替え予定:テレビ are items.
-  return !name.head?.term.kindId || (name.head.start > label.length && field !== 'plannedYear');
+  if (plain.endsWith(':') || ['unknown', 'name', 'kind'].includes(field)) return null;
+  if (head === null) return field;
+
+  const isInLabel = head.start <= label.length;
+  // 配送費用 is a service, where 費用 is only a label.
+  if (head.term.kindId === null) return isInLabel && head.start > 0 ? null : field;
+  // 冷蔵庫(保証あり):2015年 and 買い替え予定:テレビ are items; メモ:製氷機が不調 is not.
+  return isInLabel || field === 'plannedYear' ? null : field;
 }
 
 /** カラー:白 describes the item above, unless the list names its things that way: 冷蔵庫:日立. */

@@ -32,7 +32,7 @@ const NO_LONGER_OWNED = /^~~.+~~|[\s:(→](?:譲渡|売却|処分|廃棄)済/;
 // Labels whose value went into a field: メーカー: followed by a blanked-out maker.
 const SPENT_LABEL =
   /(?:メーカー名?|型番|型式|品番|(?:設置)?場所|品名|\b(?:brand|maker|model|location)) ?:? ?(?=\t)/gi;
-const LOOSE_ENDS = /^[\s,、。:;/|→⇒・=~〜*.)\]】」>-]+|[\s,、:;/|→⇒・=~〜*.([【「<-]+$/g;
+const LOOSE_ENDS = /^[\s,、。:;/|→⇒・=~〜*.)\]】」>–—-]+|[\s,、:;/|→⇒・=~〜*.([【「<–—-]+$/g;
 const LONE_BRACKET = /^([^(]*)\)$|^\(([^)]*)$/;
 const LONE_PARTICLE = /^(?:[のはにでをがと]|です。?|in|on|for|the|in the)$/;
 

@@ -229,3 +229,32 @@ test('a price that includes the fitting is the item’s', () => {
 test('the end of a very long line about several things is kept', () => {
   expect(lastRow(`テレビ、こたつ ${'長い話 '.repeat(110)}おわり`)?.note).toContain('おわり');
 });
+
+test.each(['配送費用 3,300円', 'リサイクル料 2,970円', '定価：12万円', 'メモ：前のは6万円'])(
+  'the price of something else on the next line changes nothing: %s',
+  (line) => {
+    expect(parse('テレビ 9万円', line)[0]).toMatchObject({ pricePaidYen: 90_000 });
+  },
+);
+
+test('beside a list price, the price that it was bought for counts', () => {
+  expect(lastRow('テレビ 定価12万円を9万円で購入')).toMatchObject({ pricePaidYen: 90_000 });
+});
+
+test('a maker by itself that does not make the thing above is another thing', () => {
+  expect(parse('冷蔵庫 8万円', 'マキタ 2021年')).toMatchObject([
+    { kindId: 'refrigerator', makerId: null, purchaseYear: null },
+    { kindId: null, makerId: 'makita', purchaseYear: 2021 },
+  ]);
+});
+
+test.each(['【トイレ】', '＜照明・換気扇＞'])('%s above other things is their heading', (line) => {
+  expect(parse(line, '照明 パナソニック').map((row) => row.leftOut)).toEqual(['heading', null]);
+});
+
+test('after a colon, spaces part several things', () => {
+  expect(parse('2019年：こたつ　加湿器').map((row) => row.kindId)).toEqual([
+    'kotatsu',
+    'humidifier',
+  ]);
+});

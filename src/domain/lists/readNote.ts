@@ -2,12 +2,13 @@ import { groupBy } from './groupBy';
 import { asHeading, type ListRow } from './listRow';
 import {
   contradicts,
+  headsAGroup,
   isDetailOf,
-  isLabelledDetail,
   isLabelledRemark,
   isProse,
   isSentenceAboutAnItem,
   isUnitOf,
+  labelledField,
   namesNothing,
 } from './noteLines';
 import { readLine, type Context, type LineReading } from './readLine';
@@ -58,6 +59,7 @@ export function readNote(records: readonly ListRecord[], context: Context): List
     const open = last && !last.isHeading && last.first.row.leftOut !== 'total' ? last : undefined;
     const role = roleOf(line, open, section);
 
+    if (role === 'item' && open?.below.length === 0) open.isHeading = headsAGroup(open.first, line);
     if (role === 'heading') section = sectionAfter(line, section);
     if (role === 'heading' || role === 'item') {
       entries.push({ first: line, below: [], section, isHeading: role === 'heading' });
@@ -79,7 +81,8 @@ export function joinCells({ text, cells }: ListRecord): string {
 function roleOf(line: Line, open: Entry | undefined, section: Section): Role {
   if (line.row.leftOut === 'total') return 'item';
   if (isProse(line)) return roleOfProse(line, open);
-  if (open && isLabelledDetail(line)) return 'detail';
+  const field = open && labelledField(line);
+  if (field) return field === 'other' || field === 'note' ? 'remark' : 'detail';
   if (isYearHeading(line, open, section)) return 'heading';
   if (open && isUnitOf(open.first, line)) return 'unit';
   if (open && isDetailOf(open.first, line)) return line.name.kindId === null ? 'detail' : 'unit';

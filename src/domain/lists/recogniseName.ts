@@ -15,6 +15,7 @@ export interface NameReading extends Recognised {
   head: Word | null;
   /** The maker's name, listed or not, or else its product line. */
   brand: Word | null;
+  usualMakerIds: readonly string[];
 }
 
 /** No name is this long. Reading no further keeps one huge line from stalling the app. */
@@ -41,7 +42,7 @@ export function readName(text: string, catalog: Catalog): NameReading {
   const usualMakerIds = kindId === null ? [] : catalog.kind(kindId).makerIds;
   const brand = findBrand(text, words, usualMakerIds);
   const makerId = makerOrSister(brand?.term.makerId ?? null, usualMakerIds);
-  return { kindId, makerId, words, head, brand };
+  return { kindId, makerId, words, head, brand, usualMakerIds };
 }
 
 export function makerOrSister(makerId: string | null, usualMakerIds: readonly string[]) {

@@ -36,7 +36,7 @@ const TOPICS: [Topic, RegExp][] = [
   ],
 ];
 // ## 夏, 【夏】, <夏> and 夏:
-const MARKED_AS_HEADING = /^\s*(?:#+ |[【[<＜〈《][^【[]{1,30}[】\]>＞〉》]\s*$)|[:：]$/;
+export const MARKED_AS_HEADING = /^\s*(?:#+ |[【[<＜〈《][^【[]{1,30}[】\]>＞〉》]\s*$)|[:：]$/;
 const ABOUT_BUYING = /^\S{0,12}\d.{0,8}(?:購入|買)|^(?:bought|purchased)/i; // 2020年に買った家電
 const CODE_FENCE = '```';
 const LETTER_OR_DIGIT = /[\p{L}\d](?<!ー)/u;

@@ -4,6 +4,9 @@ import { MAX_READ_LENGTH, narrowsTo } from './recogniseName';
 import { blankOut, spanOf } from './spans';
 
 const BRACKETED = /\([^()]*\)/g;
+// What is left of 台所:冷蔵庫 レンジ without its kinds.
+const NOTHING_BUT_A_LABEL = /^(?:.*:)?\s*$/;
+// 冷蔵庫、洗濯機 and 冷蔵庫と洗濯機
 const SEPARATOR = /[、,・/+&]|(?<![ぁ-ゖ])と(?![ぁ-ゖ])| and /g;
 
 /** A row for each thing in 2020年:加湿器、プリンター. Null for a line about one thing. */
@@ -40,7 +43,7 @@ function partsOf({ plain, facts, name }: LineReading): string[] {
   const open = blankOut(plain, [...facts.all, ...Array.from(plain.matchAll(BRACKETED), spanOf)]);
   // Spaces part 冷蔵庫 洗濯機 掃除機, but not "IH 炊飯器" or a name with more to it.
   const isOnlyKinds =
-    blankOut(open, kinds).trim() === '' &&
+    NOTHING_BUT_A_LABEL.test(blankOut(open, kinds)) &&
     kinds.every(({ term }) => term.role === 'kind' && !/[a-z]/.test(term.folded));
   const separators = Array.from(open.matchAll(isOnlyKinds ? / /g : SEPARATOR), spanOf);
   const cuts = kinds.flatMap((kind, index) => {
