@@ -1,9 +1,9 @@
 import type { Catalog } from '../../catalog/createCatalog';
 import type { Word } from './findWords';
 
-// 製氷機つき, テレビ用, 工事費込み, 紙パック式: the word describes something else.
+// 製氷機つき, テレビ(大)用, 工事費込み, 紙パック式: the word describes something else.
 const DESCRIBES =
-  /^ ?(?:付|つき|[費料代]?(?:込|こみ|含|別)|用(?![品紙])|式|対応|内蔵|搭載|機能|な[しい]|あり|不要|し[たて]|する)/;
+  /^(?:\([^()]*\))? ?(?:付|つき|[費料代]?(?:込|こみ|含|別)|用(?![品紙])|式|対応|内蔵|搭載|機能|な[しい]|あり|不要|し[たて]|する)/;
 // 掃除機充電式, エアコン勉強部屋: what follows describes the word.
 const DESCRIBED = /^[ァ-ー一-鿿]{1,5}(?:[式型製用室]|付き?|部屋)(?![ァ-ー一-鿿])/;
 // The start of one more noun: 冷蔵庫マグネット, 冷蔵庫の中身.

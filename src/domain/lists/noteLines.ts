@@ -2,10 +2,13 @@ import { fieldOf, type Field } from './columns';
 import type { LineReading } from './readLine';
 import { makerOrSister, narrowsTo } from './recogniseName';
 import { hasAYear, MARKED_AS_HEADING } from './sections';
+import type { Span } from './spans';
 
 // A list's line breaks after the name. A sentence runs on.
 const OPENING = /^[^\s:(→。]*。?/;
 const SENTENCE_GRAMMAR = /[。!]|です|ます|ました|でした|ません/;
+const SECOND_SENTENCE = /。./;
+const BOUGHT_OR_USED = /購入|買っ|買いま|年製|年目|年前|使って|使用/;
 const HIRAGANA = /[ぁ-ゖ]/g;
 const FEWEST_HIRAGANA_IN_A_SENTENCE = 4;
 const MOST_HIRAGANA_IN_A_NAME = 12;
@@ -17,7 +20,7 @@ const REMARK_MARK = /^\s*[※→⇒(（└]/;
 const BULLET = /^[\s・•*+#>■□●○◆◇▼▶★☆-]*/;
 
 export function isProse(line: LineReading): boolean {
-  if (startsLikeAnItem(line)) return false;
+  if (startsLikeAnItem(line) || goesThroughThings(line)) return false;
   const opening = OPENING.exec(line.plain)?.[0] ?? '';
   const hiraganaCount = opening.match(HIRAGANA)?.length ?? 0;
   if (hiraganaCount < FEWEST_HIRAGANA_IN_A_SENTENCE) return false;
@@ -31,10 +34,19 @@ function startsLikeAnItem(line: LineReading): boolean {
   return kindId !== null && (bulletOf(line).trim() !== '' || runsIntoAFigure);
 }
 
+/** 冷蔵庫は日立、洗濯機は8年目です。 */
+function goesThroughThings({ plain, name: { words }, facts }: LineReading): boolean {
+  const answers = [...facts.all, ...words.filter(({ term }) => term.role === 'maker')];
+  const isAnswered = ({ end }: Span) =>
+    plain.charAt(end) === 'は' && answers.some(({ start }) => start === end + 1);
+  return words.filter((word) => word.term.kindId !== null && isAnswered(word)).length > 1;
+}
+
 /** 冷蔵庫は2015年に買いました。 */
-export function isSentenceAboutAnItem({ row, plain, name }: LineReading): boolean {
-  const saysWhen = hasAYear(row) && /購入|買っ|買いま|年製|年目|年前|使って|使用/.test(plain);
-  const hasOneSubject = name.head?.start === 0 || !/。./.test(plain);
+export function isSentenceAboutAnItem({ row, plain, name, facts }: LineReading): boolean {
+  const saysWhen = hasAYear(row) && BOUGHT_OR_USED.test(plain);
+  const opensWithIt = name.head?.start === 0 || facts.used[0]?.start === 0;
+  const hasOneSubject = opensWithIt || !SECOND_SENTENCE.test(plain);
   return row.kindId !== null && hasOneSubject && saysWhen;
 }
 

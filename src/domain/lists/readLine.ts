@@ -21,7 +21,7 @@ export interface LineReading {
 
 // ・, ■, -, ##, ①, an emoji, a check box, "1." and "(1)"; but not the 1 of 1.5万.
 const BULLETS =
-  /^(?:[\s・•*+#>※①-⑳←-⇿─-➿⭐〇\uFE0F-]|[\uD83C-\uD83E].|\[[ x]\]|\(?\d{1,3}(?:\)|[.、](?!\d)|\t| (?![\d年万円y]|inch)))+/;
+  /^(?:[\s・•*+#>※①-⑳←-⇿─-➿⭐〇\uFE0F-]|[\uD83C-\uD83E].|\[[ x]\]|\(?\d{1,3}(?:\)|[.、](?=\D|$|\d{4}年)|\t| (?![\d年万円y]|inch)))+/;
 const MARKDOWN_LINK = /\[([^[\]]*)\]\((http[^()]*)\)/g;
 const ADDRESS = /https?:\/\/\S+/g;
 // 合計, 計 3万円, 全部で20万円 and Subtotal; but not 計量器.

@@ -67,3 +67,7 @@ test.each(['炊飯器のふた', 'パソコンのGPU'])('%s is a part, not the t
 test('Latin words after a Japanese name only describe it', () => {
   expect(kindOf('ノートPC Ryzen')).toBe('computer');
 });
+
+test('a thing for another one is not that one, even past a bracket', () => {
+  expect(kindOf('パソコン(仕事)用プリンター')).toBe('printer');
+});

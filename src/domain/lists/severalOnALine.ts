@@ -4,6 +4,8 @@ import { MAX_READ_LENGTH, narrowsTo } from './recogniseName';
 import { blankOut, spanOf } from './spans';
 
 const BRACKETED = /\([^()]*\)/g;
+// What stands before the year in テレビ(2015) and テレビは2015年.
+const TIES_TO_ONE_NAME = /\([^)]*$|は$/;
 // What is left of 台所:冷蔵庫 レンジ without its kinds.
 const NOTHING_BUT_A_LABEL = /^(?:.*:)?\s*$/;
 // 冷蔵庫、洗濯機 and 冷蔵庫と洗濯機
@@ -62,10 +64,13 @@ function partsOf({ plain, facts, name }: LineReading): string[] {
 function areOneThing(first: LineReading, second: LineReading): boolean {
   if (first.facts.values.purchaseYear && second.facts.values.purchaseYear) return false;
   if (first.row.place && second.row.place) return false;
-  const isRemark = /[がは]/.test(second.plain.charAt(second.name.head?.end ?? 0));
+  const isRemark = isSubject(second) && !isSubject(first);
   const [a, b] = [first.name.kindId, second.name.kindId];
   return isRemark || a === b || narrowsTo(a, b);
 }
+
+const isSubject = ({ plain, name }: LineReading) =>
+  ['が', 'は'].includes(plain.charAt(name.head?.end ?? 0));
 
 /** Whether the line's one figure of these types stands before or after all the names. */
 function isForAll(line: LineReading, parts: LineReading[], types: string[]): boolean {
@@ -74,6 +79,5 @@ function isForAll(line: LineReading, parts: LineReading[], types: string[]): boo
   if (figure.end <= (parts[0]?.name.head?.start ?? 0)) return true;
 
   const isInLastPart = parts.at(-1)?.facts.all.some(({ type }) => types.includes(type)) === true;
-  const isBracketed = /\([^)]*$/.test(line.plain.slice(0, figure.start));
-  return isInLastPart && !isBracketed;
+  return isInLastPart && !TIES_TO_ONE_NAME.test(line.plain.slice(0, figure.start));
 }
