@@ -3,7 +3,7 @@ import { cellValue, customYears, yearOfAge } from './cellValues';
 import type { Column, Field } from './columns';
 import { blankRow, type ListRow } from './listRow';
 import { nameParts } from './nameParts';
-import { readLine, remarksIn, type Context } from './readLine';
+import { readLine, remarksIn, type Context, type LineReading } from './readLine';
 import {
   makerOrSister,
   MAX_READ_LENGTH,
@@ -107,9 +107,9 @@ function ownItem(cells: Cells, isOwn: boolean, catalog: Catalog): ListRow | null
 function namedItem(cells: Cells, context: Context): ListRow {
   const { catalog } = context;
   const title = cells.name ?? cells.kind ?? '';
-  const { row } = readLine(title, context);
-  // A name that does not come apart cleanly stays as it was typed.
-  if (row.note || (row.place && cells.place) || (row.model && cells.model)) {
+  const reading = readLine(title, context);
+  const { row } = reading;
+  if (!comesApart(reading, cells)) {
     row.name = title;
     row.note = null;
   }
@@ -127,6 +127,13 @@ function namedItem(cells: Cells, context: Context): ListRow {
     if (row.makerFree === null) row.makerId ??= makerId;
   }
   return cells.maker ? withMaker(row, cells.maker, title, catalog) : row;
+}
+
+/** A name stays as it was typed if a part of it fits no field, or one that a column may fill. */
+function comesApart({ row, name, facts }: LineReading, cells: Cells): boolean {
+  const isSaidTwice =
+    (row.place && cells.place) || (row.model && cells.model) || (name.brand && cells.maker);
+  return row.note === null && facts.used.length === 0 && !isSaidTwice;
 }
 
 function withMaker(row: ListRow, cell: string, title: string, catalog: Catalog): ListRow {

@@ -174,3 +174,10 @@ test('beside an age and a lifespan, a plain price is the price paid', () => {
     pricePaidYen: 80_000,
   });
 });
+
+test.each(['テレビ 2012年', 'オリオンのテレビ'])(
+  'a name that a column contradicts stays as typed: %s',
+  (name) => {
+    expect(lastRow('品名,メーカー,購入年', `${name},ドウシシャ,2020`)).toMatchObject({ name });
+  },
+);
