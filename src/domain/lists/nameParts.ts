@@ -14,14 +14,17 @@ interface NameParts {
 
 // Capitals and digits, with some of each: NR-F500T, 42Z8, AN22YES-W.
 const MODEL = /\b(?=[A-Z\d-]{5})(?=[A-Z-]*\d)(?=[\d-]*[A-Z])[A-Z\d]+(?:-[A-Z\d]+)*\b/;
+// 256GB, 1200W
 const SIZE = /^[\d-]+(?:[KMGT]?[BWL]|KG|[CM]M|V|HZ|BTU|INCH)$/;
 // A run without spaces or punctuation, or several Latin words: 電気ケトル, MacBook Air M1.
 const PHRASE = /(?:[^\s,、。:;()[\]【】「」<>/|→⇒・=~〜*.-]|\b[ ./-]\b)+/g;
 // The (小) of テレビ(小).
 const SHORT_BRACKET = /^ ?\([^()\t]{1,8}\)/;
+// The 製の of 日立製の; but not the 製 of ホシザキ製氷機.
 const MAKER_SUFFIX = /^(?:社?製(?![氷造品]))?の?/;
 const LABELLED_MAKER = /(?:メーカー|maker|brand) ?: ?([^\s,、()/]+)/i;
 const BETWEEN_PLACES = /^[ の]?$/;
+// The の of のテレビ, the は of テレビは, and the "in" that a date has left behind.
 const PARTICLES = /^[のはにでを](?![ぁ-ゖ])|(?<![ぁ-ゖ])[のはをがも]$| (?:in|on|from)$/g;
 
 /** Takes a name apart. In `text`, dates and prices are already blanked out. */

@@ -1,5 +1,6 @@
 import { EARLIEST_YEAR, MAX_BUDGET_YEN } from '../item/limits';
-import { explainFigures, type Fact, type Purpose } from './cues';
+import { explainFigures, type Fact } from './cues';
+import type { Purpose } from './cueWords';
 import { findFigures } from './findFigures';
 import type { ListRow } from './listRow';
 

@@ -32,6 +32,7 @@ const NO_LONGER_OWNED = /^~~.+~~|[\s:(→](?:譲渡|売却|処分|廃棄)済/;
 // Labels whose value went into a field: メーカー: followed by a blanked-out maker.
 const SPENT_LABEL =
   /(?:メーカー名?|型番|型式|品番|(?:設置)?場所|品名|\b(?:brand|maker|model|location)) ?:? ?(?=\t)/gi;
+// What is left around a part that was taken out: a colon, half a bracket, a の.
 const LOOSE_ENDS = /^[\s,、。:;/|→⇒・=~〜*.)\]】」>–—-]+|[\s,、:;/|→⇒・=~〜*.([【「<–—-]+$/g;
 const LONE_BRACKET = /^([^(]*)\)$|^\(([^)]*)$/;
 const LONE_PARTICLE = /^(?:[のはにでをがと]|です。?|in|on|for|the|in the)$/;

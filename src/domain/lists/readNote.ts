@@ -5,12 +5,11 @@ import {
   headsAGroup,
   isDetailOf,
   isLabelledRemark,
-  isProse,
-  isSentenceAboutAnItem,
   isUnitOf,
   labelledField,
   namesNothing,
 } from './noteLines';
+import { isProse, isSentenceAboutAnItem } from './prose';
 import { readLine, type Context, type LineReading } from './readLine';
 import {
   hasAYear,
@@ -41,6 +40,7 @@ interface Entry {
 type Role = 'item' | 'heading' | 'detail' | 'remark' | 'unit';
 
 const LONGEST_DETAIL_SENTENCE = 30;
+// 以下のとおりです。
 const POINTS_BELOW = /(?:以下|下記|次)の(?:[通と]お?り|よう)|こちら/;
 // A price that was cut at its comma for want of quotation marks: 198,000.
 const CUT_PRICE = /(?<=(?:^|[^\w./-])\d{1,3})\t(?=\d{3}(?![\dA-Za-z]))/g;

@@ -16,20 +16,26 @@ export const NO_SECTION: Section = { topic: 'purchase', place: null, isADay: fal
 
 // The first that fits decides.
 const TOPICS: [Topic, RegExp][] = [
+  // 購入日と次回の予定
   ['purchase-then-plan', /購入(?:[日年]|時期).{0,40}(?:予定|次回|買い?[替換]え?(?:時期|目安))/],
+  // 購入履歴, 買ったもの
   [
     'purchase',
     /購入(?:[日年済]|時期|履歴|した)|買った|買い?[替換]え[た済]|\b(?:bought|purchased)\b/i,
   ],
+  // 買い替え予定, ほしいもの
   [
     'plan',
     /予定|計画|今後|これから|あと何年|積み?立|予算|検討|候補|欲しい|ほしい|たいもの|買いたい|替えたい|買うもの|\b(?:plans?|planned|wish ?list|budget|to (?:buy|replace))\b/i,
   ],
+  // 家電の寿命, 相場
   [
     'averages',
     /寿命|耐用|平均|相場|目安|\b(?:life ?spans?|life expectanc(?:y|ies)|how long|average)\b/i,
   ],
+  // 製造年の一覧
   ['manufacture', /製造年|年式/],
+  // わが家の家電
   [
     'purchase',
     /持って|所有|使用中|使用年数|現在|今ある|我が家|わが家|うちの|\b(?:owned|current|inventory)\b/i,
