@@ -2,7 +2,7 @@ import type { Catalog } from '../../catalog/createCatalog';
 import { listWords } from '../../catalog/listWords';
 import { namesOfKind, namesOfMaker, plainLabelJa } from '../../catalog/names';
 import type { Kind } from '../../catalog/types';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { normalise } from './spans';
 
 /** `listWords.ts` describes the roles. A `line` is a product line. */

@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import type { ListRow } from './listRow';
 
 type Compared = Pick<ListRow, 'kindId' | 'name' | 'place' | 'model' | 'mfgYear' | 'purchaseYear'>;

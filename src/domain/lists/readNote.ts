@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { asHeading, type ListRow } from './listRow';
 import {
   contradicts,
