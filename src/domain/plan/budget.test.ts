@@ -1,8 +1,8 @@
 import { array, assert, constantFrom, integer, option, property, record } from 'fast-check';
-import { anItem, catalog, NOW, THIS_YEAR, workedExample } from '../../../test/builders';
+import { anItem, aTimedItem, catalog, NOW, THIS_YEAR, workedExample } from '../../../test/builders';
 import type { Item } from '../item/item';
 import { timeItemsInUse } from '../timing/timing';
-import { planBudget, type Budget } from './budget';
+import { planBudget, whatIfPlanned, type Budget } from './budget';
 
 const budgetOf = (items: Item[], savedYen = 0, now = NOW) =>
   planBudget(timeItemsInUse(items, catalog, THIS_YEAR), savedYen, now);
@@ -147,6 +147,23 @@ describe('for any household', () => {
           expect(isEverShort(budget, savedYen, month, 100)).toBe(true);
         },
       ),
+    );
+  });
+
+  test('the amount shown for a year is the one that planning it gives', () => {
+    assert(
+      property(household, item, item, ({ items, savedYen }, one, { plannedYear }) => {
+        const paymentsIf = whatIfPlanned(
+          aTimedItem(one),
+          timeItemsInUse([...items, one], catalog, THIS_YEAR),
+          savedYen,
+          NOW,
+        );
+
+        expect(budgetOf([...items, { ...one, plannedYear }], savedYen)).toMatchObject(
+          paymentsIf(plannedYear),
+        );
+      }),
     );
   });
 

@@ -1,3 +1,4 @@
+import { MAX_YEARS_AHEAD } from '../item/limits';
 import type { Timed } from '../timing/timing';
 import { yearsBetween } from '../years';
 import { amountOf, totalOf } from './amount';
@@ -22,8 +23,9 @@ export interface Budget extends Payments {
 }
 
 export function planBudget(timedItems: readonly Timed[], savedYen: number, now: Date): Budget {
-  const years = budgetYears(timedItems, now.getFullYear());
-  const undated = timedItems.filter(({ next }) => next === null);
+  const thisYear = now.getFullYear();
+  const years = budgetYears(timedItems, thisYear, lastYearShown(timedItems, thisYear));
+  const undated = timedItems.filter(isUndated);
   const undatedYen = totalOf(undated);
   return {
     years,
@@ -41,21 +43,47 @@ export function whatIfPlanned(
   savedYen: number,
   now: Date,
 ) {
+  const thisYear = now.getFullYear();
+  // The others are added up once, as far ahead as any choice can reach.
   const others = timedItems.filter(({ item }) => item.id !== timed.item.id);
+  const theirLastYear = lastYearShown(others, thisYear);
+  const theirYears = budgetYears(
+    others,
+    thisYear,
+    Math.max(theirLastYear, thisYear + MAX_YEARS_AHEAD),
+  );
+  const theirUndatedYen = totalOf(others.filter(isUndated));
+
   return (plannedYear: number | null): Payments => {
-    const next = nextReplacement({ ...timed.item, plannedYear }, timed.use, now.getFullYear());
-    return planBudget([...others, { ...timed, next }], savedYen, now);
+    const own = [
+      { ...timed, next: nextReplacement({ ...timed.item, plannedYear }, timed.use, thisYear) },
+    ];
+    const lastYear = Math.max(theirLastYear, lastYearShown(own, thisYear));
+    const years = budgetYears(own, thisYear, lastYear).map(({ year, totalYen }, index) => ({
+      year,
+      totalYen: totalYen + (theirYears[index]?.totalYen ?? 0),
+    }));
+    return monthlyPayments(years, theirUndatedYen + totalOf(own.filter(isUndated)), savedYen, now);
   };
 }
 
 export const dueIn = (year: number, timedItems: readonly Timed[]) =>
   timedItems.filter(({ next }) => next?.year === year);
 
-function budgetYears(timedItems: readonly Timed[], thisYear: number): BudgetYear[] {
-  const lastYear = timedItems.reduce(
+const isUndated = ({ next }: Timed) => next === null;
+
+function lastYearShown(timedItems: readonly Timed[], thisYear: number): number {
+  return timedItems.reduce(
     (last, { next }) => Math.max(last, next?.year ?? last),
     thisYear + YEARS_SHOWN - 1,
   );
+}
+
+function budgetYears(
+  timedItems: readonly Timed[],
+  thisYear: number,
+  lastYear: number,
+): BudgetYear[] {
   const itemsByYear = new Map<number, Timed[]>(
     yearsBetween(thisYear, lastYear).map((year) => [year, []]),
   );
