@@ -3,7 +3,7 @@ import type { Source } from '../catalog/types';
 import type { Age } from '../domain/item/ages';
 import type { ItemDetails, RecordDetails } from '../domain/item/item';
 import { ALL_PLACES, NO_PLACE, type PlaceChoice } from '../domain/item/places';
-import { amountOf, isPricePaid } from '../domain/plan/amount';
+import { amountOf, isPricePaid, totalOf } from '../domain/plan/amount';
 import type { Bar } from '../domain/timing/bar';
 import { BAR_NAMES, type BarName, type Timed } from '../domain/timing/timing';
 import type { Dictionary } from './en';
@@ -67,6 +67,11 @@ function itemWording(text: Dictionary, catalog: Catalog) {
     firstYear: (item: ItemDetails) => purchaseYear(item) ?? mfgYear(item),
     bothYears,
     amount,
+    /** ¥0 would make items that lack amounts look free. */
+    total: (entries: readonly Timed[]) =>
+      entries.some(({ item }) => amountOf(item) !== null)
+        ? yen(totalOf(entries))
+        : text.plan.noAmount,
     place,
     record: ({ type, text: words }: RecordDetails) =>
       words === null

@@ -1,4 +1,5 @@
 import { groupBy } from '../groupBy';
+import { placeKey } from '../item/places';
 import type { ListRow } from './listRow';
 
 type Compared = Pick<ListRow, 'kindId' | 'name' | 'place' | 'model' | 'mfgYear' | 'purchaseYear'>;
@@ -29,9 +30,13 @@ export function matchOwned(rows: readonly Compared[], items: readonly Compared[]
     if (!rows.some(isInPass)) continue;
 
     const keyOf = ({ kindId, name, place, model, mfgYear, purchaseYear }: Compared) =>
-      [name, place, model, withoutKind || kindId, withoutYears || [mfgYear, purchaseYear]].join(
-        '\n',
-      );
+      [
+        name,
+        placeKey(place),
+        model,
+        withoutKind || kindId,
+        withoutYears || [mfgYear, purchaseYear],
+      ].join('\n');
     const itemsByKey = groupBy(unmatched, keyOf);
     rows.forEach((row, index) => {
       if (isInPass(row) && itemsByKey.get(keyOf(row))?.pop()) matches[index] = 'same';

@@ -23,7 +23,7 @@ export function BudgetView({ header }: { header: ReactNode }) {
   const { budget, place, saving } = usePlan();
   const { years, undated, undatedYen, withoutAmount } = budget;
   const largestYen = Math.max(1, ...years.map(({ totalYen }) => totalYen));
-  const titleOf = ({ item }: Timed) => wording.title(item);
+  const titleOf = ({ item }: Timed) => wording.fullTitle(item);
 
   return (
     <Page>

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { amountOf } from '../../domain/plan/amount';
 import type { BudgetYear } from '../../domain/plan/budget';
 import type { Timed } from '../../domain/timing/timing';
-import { yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
 import { useWording } from '../../text/useWording';
 import { Icon } from '../../ui/Icon';
@@ -38,12 +36,12 @@ export function YearRow({ budgetYear: { year, totalYen, items }, largestYen }: P
   }
 
   function nameOf({ item, next }: Timed): string {
-    const title = wording.title(item);
+    const title = wording.fullTitle(item);
     if (next?.year !== year) return common.qualified(title, plan.again);
     return next.reason === 'planned' ? common.qualified(title, plan.planned) : title;
   }
   const names = namesOf(items, nameOf);
-  const total = items.some(({ item }) => amountOf(item) !== null) ? yen(totalYen) : plan.noAmount;
+  const total = wording.total(items);
 
   return (
     <Touchable

@@ -20,7 +20,7 @@ export function markup(literals: TemplateStringsArray, ...values: Content[]): Ma
 export interface TableColumn {
   heading: string;
   /** A name from the style sheet. */
-  look?: 'narrow' | 'amount';
+  look?: 'narrow' | 'bar' | 'amount';
 }
 
 /** The headings stand in a `thead`, which printers repeat on every page. */

@@ -11,8 +11,8 @@ export function itemsPart({ timed, withPrices, text, wording }: Paper): Markup {
   const columns: TableColumn[] = [
     { heading: text.print.item },
     { heading: text.print.year, look: 'narrow' },
-    { heading: text.bar.shortTitle.use, look: 'narrow' },
-    { heading: text.bar.shortTitle.parts, look: 'narrow' },
+    { heading: text.bar.shortTitle.use, look: 'bar' },
+    { heading: text.bar.shortTitle.parts, look: 'bar' },
     ...(withPrices ? [{ heading: text.print.amount, look: 'amount' } as const] : []),
   ];
 
@@ -23,18 +23,17 @@ export function itemsPart({ timed, withPrices, text, wording }: Paper): Markup {
     return lines([wording.end(bar, name), status, isOwn]);
   }
 
-  const rows = timed.map((entry): Content[] => {
-    const { item, use, parts, next } = entry;
+  const rows = timed.map(({ item, use, parts, next }): Content[] => {
     const amountYen = amountOf(item);
     return [
       lines([
         markup`<b>${wording.title(item)}</b>`,
-        dotted(wording.facts(item, item.model, item.place)),
+        markup`<small>${dotted(wording.facts(item, item.model, item.place))}</small>`,
       ]),
       lines(wording.bothYears(item)),
       lines([
         barCell(use, 'use'),
-        next?.reason === 'planned' && markup`<b>${wording.next(entry)}</b>`,
+        next?.reason === 'planned' && markup`<b>${text.plan.brief.planned(next.year)}</b>`,
       ]),
       barCell(parts, 'parts'),
       lines([
@@ -71,12 +70,12 @@ export function budgetPart({ timed, savedYen, withPrices, now, text, wording }: 
   ];
   const names = (entries: Timed[]) =>
     common.sentence(entries.map(({ item }) => wording.fullTitle(item))) || '–';
-  const rows = years.map(({ year, items, totalYen }): Content[] => [
+  const rows = years.map(({ year, items }): Content[] => [
     common.year(year),
     names(items),
-    yen(totalYen),
+    items.length > 0 && wording.total(items),
   ]);
-  if (undated.length > 0) rows.push([plan.noDate, names(undated), yen(undatedYen)]);
+  if (undated.length > 0) rows.push([plan.noDate, names(undated), wording.total(undated)]);
 
   const allYen = years.reduce((sum, { totalYen }) => sum + totalYen, undatedYen);
   const total = [markup`<b>${plan.total}</b>`, '', markup`<b>${yen(allYen)}</b>`];

@@ -13,10 +13,12 @@ export const STYLE_SHEET = new Markup(`
   table { width: 100%; margin-bottom: 5mm; border-collapse: collapse; }
   thead { display: table-header-group; }
   tr { break-inside: avoid; }
+  tr + tr:last-child { break-before: avoid; }
   th, td { padding: 1.2mm 1.5mm; border-bottom: 0.5pt solid #000; text-align: left; vertical-align: top; }
   th { border-bottom-width: 1.5pt; }
   .caption { border: 0; font-size: 11.5pt; }
   .narrow, .amount { width: 1%; white-space: nowrap; }
+  .bar { width: 27mm; }
   .amount { text-align: right; }
   .together { break-inside: avoid; }
   section + .own-page, .own-page + section { break-before: page; }

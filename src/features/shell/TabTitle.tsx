@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ALL_PLACES } from '../../domain/item/places';
 import { useItemsInUse } from '../../storage/InventoryProvider';
@@ -10,7 +11,7 @@ import { layout, MIN_TOUCH_SIZE } from '../../ui/theme';
 import { useChosenPlace } from '../filter/FilterProvider';
 
 /** The title of a tab that follows the chosen place and can be printed. */
-export function TabTitle({ title }: { title: string }) {
+export function TabTitle({ title, action }: { title: string; action?: ReactNode }) {
   const { list } = useText();
   const wording = useWording();
   const place = useChosenPlace();
@@ -25,6 +26,7 @@ export function TabTitle({ title }: { title: string }) {
           </Text>
         )}
       </View>
+      {action}
       {hasItems && <PrintButton />}
     </View>
   );

@@ -17,6 +17,7 @@ import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Fold } from '../../ui/Fold';
+import { nextFrame } from '../../ui/nextFrame';
 import { Notice } from '../../ui/Notice';
 import { Heading, Hint, Text } from '../../ui/Text';
 import { showToast } from '../../ui/toasts';
@@ -67,6 +68,7 @@ export function TextExportCard({ task }: { task: Task }) {
   const [isLong, setIsLong] = useState(false);
 
   async function copy() {
+    await nextFrame();
     const exported = exportText({ items, savings }, now());
     await clipboard.write(exported);
     setIsLong(exported.length > SAFE_MESSAGE_LENGTH);

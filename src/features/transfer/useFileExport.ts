@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useServices } from '../../services/ServicesContext';
 import { tidyUp } from '../../services/tidyUp';
 import type { AppPath, DocumentType } from '../../services/types';
+import { nextFrame } from '../../ui/nextFrame';
 
 export type WriteFile = (target: AppPath) => Promise<void>;
 
@@ -18,6 +19,7 @@ export function useFileExport() {
   async function save(type: DocumentType, write: WriteFile): Promise<boolean> {
     const file = newFile(type);
     try {
+      await nextFrame();
       await write(file);
       return await documents.saveToFolder(file);
     } finally {
@@ -28,6 +30,7 @@ export function useFileExport() {
   // The receiving app may read the file later, so it stays until the next start.
   async function share(type: DocumentType, write: WriteFile): Promise<void> {
     const file = newFile(type);
+    await nextFrame();
     await write(file);
     await documents.share(file, type);
   }

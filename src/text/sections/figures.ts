@@ -108,6 +108,7 @@ export const ja: typeof en = {
     noFigureInvitation: '公表値は未収録です。取扱説明書の年数を入力できます',
     countedFrom: { purchase: '購入から', manufacture: '製造から' },
     outlived: (elapsed, total) => `${elapsed}年経過（目安は${total}年）`,
-    makerMayHaveOne: 'メーカーが公表している場合もあります。',
+    // 未収録 already says so.
+    makerMayHaveOne: '',
   },
 };
