@@ -67,6 +67,7 @@ const config: ExpoConfig = {
     './plugins/withPrivateAndroid',
     './plugins/withoutIosMetrics',
     './plugins/withoutPush',
+    './plugins/withSteadyActivity',
     // Built with Xcode 27, an app without the scene life cycle ends at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],

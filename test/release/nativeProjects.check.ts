@@ -106,6 +106,10 @@ test('the app’s libraries ask for no Android permission that the privacy page 
   ]);
 });
 
+test('a change of text or display size does not recreate Android’s activity', () => {
+  assert.match(release.manifest, /android:configChanges="[^"]*\|fontScale\|density\|/);
+});
+
 test('an Android release has no cloud backup', () => {
   assert.match(release.manifest, /android:allowBackup="false"/);
 });
