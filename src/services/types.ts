@@ -15,7 +15,7 @@ export interface Database {
   executeBatch: (commands: SqlCommand[]) => Promise<unknown>;
 }
 
-/** A file or folder of the app's. `documents` is kept; `scratch` is emptied at every start. */
+/** A file or folder of the app's. `documents` is kept; `scratch` is emptied at the start. */
 export type AppPath = `${'documents' | 'scratch'}/${string}`;
 
 /** Writing and copying create the folders that they need. */

@@ -1,8 +1,8 @@
 import type { Draft } from '../domain/item/draft';
 import type { PhotoType } from '../domain/item/item';
 import { tidyUp } from '../services/tidyUp';
-import type { PictureSource, Services } from '../services/types';
-import { pickedPath } from './photoFiles';
+import type { Files, PictureSource, Services } from '../services/types';
+import { photosBelow, PICKED_FOLDER, pickedPath } from './photoFiles';
 
 // Android may end the app while the camera is open. So what the user was doing is noted down
 // first, and the next start takes it up again.
@@ -62,5 +62,16 @@ async function takeNote({ files }: Services) {
   if ((await files.list(FOLDER)).length === 0) return null;
   const json = await files.readText(NOTE);
   await files.remove(FOLDER);
-  return JSON.parse(json) as CameraWork & { photoUri: string };
+  const work = JSON.parse(json) as CameraWork & { photoUri: string };
+  return 'form' in work && work.form
+    ? { ...work, form: await withoutLostPhoto(work.form, files) }
+    : work;
+}
+
+/** A photo picked earlier in the form may have gone with the screen, and could then never be saved. */
+async function withoutLostPhoto(form: FormInProgress, files: Files): Promise<FormInProgress> {
+  const { draft, start } = form;
+  const waiting = await photosBelow(PICKED_FOLDER, files);
+  if (draft.photoUri === null || waiting.has(draft.photoUri)) return form;
+  return { ...form, draft: { ...draft, photoUri: start.photoUri } };
 }

@@ -6,7 +6,7 @@ import type { AppPath, Database, OnProgress, Services } from '../services/types'
 import { itemCommands } from './itemTable';
 import { photoPath, PICKED_FOLDER, removeUnnamed } from './photoFiles';
 import { savingsCommands } from './savingsTable';
-import { settingsCommands, type Settings } from './settingsTable';
+import type { Settings } from './settingsTable';
 
 export interface InventoryState extends UserData {
   settings: Settings;
@@ -35,34 +35,18 @@ export function createCommit(
     }
   }
 
-  async function write(changes: Changes) {
-    const { settings } = state.getState();
-    const noted =
-      settings.backupWaitingSince === null
-        ? { backupWaitingSince: services.now().toISOString() }
-        : {};
-    await database.executeBatch([
-      ...itemCommands(changes),
-      ...savingsCommands(changes),
-      ...settingsCommands(noted),
-    ]);
-    state.setState((data) => ({
-      ...applyChanges(data, changes),
-      settings: { ...settings, ...noted },
-    }));
-  }
-
   /** Without `imported`, any photo that the items gain is one that the user has just picked. */
   return async function commit(changes: Changes, imported?: NewPhotos): Promise<void> {
     const { gained, dropped } = photoChanges(state.getState(), changes);
     const newPhotos = imported ?? { folder: PICKED_FOLDER, photoUris: gained };
     try {
       await copyIn(newPhotos);
-      await write(changes);
+      await database.executeBatch([...itemCommands(changes), ...savingsCommands(changes)]);
     } catch (error) {
       for (const photoUri of newPhotos.photoUris) await tidyUp(services, photoPath(photoUri));
       throw error;
     }
+    state.setState((data) => applyChanges(data, changes));
     await removeUnnamed(services, dropped, state.getState().items);
   };
 }

@@ -1,6 +1,7 @@
-import { anItem, aPhotoUri, aRecord, NOW, TODAY } from '../../test/builders';
+import { anItem, aPhoto, aPhotoUri, aRecord, NOW, TODAY } from '../../test/builders';
 import { aRunningPhone } from '../../test/transfers';
 import { blankRecord } from '../domain/item/records';
+import { pickedPath } from './photoFiles';
 
 const item = anItem({ photoUri: aPhotoUri() });
 
@@ -26,6 +27,22 @@ test('a correction dates the record', async () => {
   expect(await phone.storedItems()).toMatchObject([
     { records: [{ id: record.id, updatedAt: NOW.toISOString() }] },
   ]);
+});
+
+test('saving what is already there is no edit', async () => {
+  const phone = await aRunningPhone([item]);
+  await phone.inventory.update(item.id, { warrantyEnd: item.warrantyEnd });
+
+  expect(await phone.storedItems()).toEqual([item]);
+});
+
+test('an item’s first product photo becomes its main one', async () => {
+  const [bare, photo] = [anItem(), aPhoto('product')];
+  const phone = await aRunningPhone([bare]);
+  await phone.services.files.writeText(pickedPath(photo.uri), 'picture');
+  await phone.inventory.addPhoto(bare.id, photo);
+
+  expect(await phone.storedItems()).toMatchObject([{ photoUri: photo.uri, otherPhotos: [] }]);
 });
 
 test('two edits at once both hold', async () => {

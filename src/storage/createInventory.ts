@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import type { Catalog } from '../catalog/createCatalog';
 import { editTime } from '../domain/editTimes';
 import type { Changes } from '../domain/item/changes';
@@ -25,10 +26,21 @@ export function createInventory(
   catalog: Catalog,
   initial: InventoryState,
 ) {
-  const { files, newId, now } = services;
+  const { files, newId, now, logError } = services;
   const state = createStore(() => initial);
-  const commit = createCommit(services, database, state);
+  const writeData = createCommit(services, database, state);
   const inTurn = createQueue();
+
+  async function writeSettings(changed: Partial<Settings>) {
+    await database.executeBatch(settingsCommands(changed));
+    state.setState(({ settings }) => ({ settings: { ...settings, ...changed } }));
+  }
+
+  async function commit(changes: Changes, photos?: NewPhotos) {
+    await writeData(changes, photos);
+    if (state.getState().settings.backupWaitingSince === null)
+      await writeSettings({ backupWaitingSince: now().toISOString() }).catch(logError);
+  }
 
   function current(ids: readonly string[]): Item[] {
     const wanted = new Set(ids);
@@ -40,14 +52,14 @@ export function createInventory(
   const rewrite = (ids: readonly string[], change: (item: Item) => Item) =>
     inTurn(() => commit({ saved: current(ids).map(change) }));
 
-  const edited = <Value extends { updatedAt: string }>(
+  /** Saving what is already there is no edit, which would win the next merge. */
+  function edited<Value extends { updatedAt: string }>(
     value: Value,
     changes: Partial<NoInfer<Value>>,
-  ) => ({
-    ...value,
-    ...changes,
-    updatedAt: editTime(now(), value),
-  });
+  ): Value {
+    const changed = { ...value, ...changes };
+    return shallow(changed, value) ? value : { ...changed, updatedAt: editTime(now(), value) };
+  }
 
   function newItem(details: ItemDetails): Item {
     const createdAt = editTime(now());
@@ -115,7 +127,11 @@ export function createInventory(
       })),
 
     addPhoto: (id: string, photo: Photo) =>
-      rewrite([id], (item) => ({ ...item, otherPhotos: [...item.otherPhotos, photo] })),
+      rewrite([id], (item) =>
+        photo.type === 'product' && item.photoUri === null
+          ? edited(item, { photoUri: photo.uri })
+          : { ...item, otherPhotos: [...item.otherPhotos, photo] },
+      ),
 
     removePhoto: (id: string, photoUri: string) =>
       rewrite([id], (item) => keepPhotos(item, (uri) => uri !== photoUri)),
@@ -131,10 +147,6 @@ export function createInventory(
         removeUnnamed(services, [...(await storedPhotos(files))], state.getState().items),
       ),
 
-    changeSettings: (changed: Partial<Settings>) =>
-      inTurn(async () => {
-        await database.executeBatch(settingsCommands(changed));
-        state.setState(({ settings }) => ({ settings: { ...settings, ...changed } }));
-      }),
+    changeSettings: (changed: Partial<Settings>) => inTurn(() => writeSettings(changed)),
   };
 }

@@ -8,8 +8,9 @@ import { migrate, readVersion } from './migrations';
 import { storedPhotos } from './photoFiles';
 import { loadReferenceTables } from './referenceTables';
 import { readSavings } from './savingsTable';
-import { readSettings, type Settings } from './settingsTable';
-import { pruneUndoCopies } from './undoCopies';
+import { hasDataSetAside } from './setAside';
+import { INITIAL_SETTINGS, readSettings, type Settings } from './settingsTable';
+import { listUndoCopies, pruneUndoCopies } from './undoCopies';
 
 /** Rejects if any of the user's data cannot be read. It never starts afresh: this is the only copy. */
 export async function openInventory(services: Services): Promise<Inventory> {
@@ -19,7 +20,8 @@ export async function openInventory(services: Services): Promise<Inventory> {
   await migrate(database);
 
   const catalog = createCatalog(bundledCatalog);
-  const settings = await readSettings(database);
+  // No setting is worth keeping the user from their items.
+  const settings = (await readSettings(database).catch(logError)) ?? INITIAL_SETTINGS;
   const data = { items: await readItems(database), savings: await readSavings(database) };
   checkContents(data, catalog, settings);
 
@@ -35,12 +37,17 @@ export async function openInventory(services: Services): Promise<Inventory> {
 
 async function checkFile(database: Database, files: Files): Promise<void> {
   if ((await readVersion(database)) === 0) {
-    if ((await storedPhotos(files)).size > 0) throw new DamagedDataError('Photos, but no database');
+    if (await hasHeldData(files)) throw new DamagedDataError('Files, but no database');
     return;
   }
   const { rows } = await database.execute('PRAGMA quick_check(items)');
   const [{ quick_check: verdict }] = rows as [{ quick_check: string }];
   if (verdict !== 'ok') throw new DamagedDataError(verdict);
+}
+
+async function hasHeldData(files: Files): Promise<boolean> {
+  const [photos, copies] = [await storedPhotos(files), await listUndoCopies(files)];
+  return photos.size > 0 || copies.length > 0 || hasDataSetAside(files);
 }
 
 // SQLite checks the file's structure, not what its cells hold.

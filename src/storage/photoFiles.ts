@@ -9,11 +9,16 @@ export const PICKED_FOLDER = 'scratch/picked';
 export const photoPath = (photoUri: string): AppPath => `documents/${photoUri}`;
 export const pickedPath = (photoUri: string): AppPath => `${PICKED_FOLDER}/${photoUri}`;
 
-/** The `photoUri` of every photo file on this phone. */
-export async function storedPhotos(files: Files): Promise<Set<string>> {
-  const names = await files.list('documents/photos');
+/** The `photoUri` of every photo file below the folder. */
+export async function photosBelow(
+  folder: 'documents' | AppPath,
+  files: Files,
+): Promise<Set<string>> {
+  const names = await files.list(`${folder}/photos`);
   return new Set(names.map((name) => `photos/${name}`));
 }
+
+export const storedPhotos = (files: Files) => photosBelow('documents', files);
 
 /** Deletes those of the photos that none of the items names. */
 export async function removeUnnamed(

@@ -1,15 +1,25 @@
-import type { AppPath, Files, Services } from '../services/types';
-import { photoPath, storedPhotos } from './photoFiles';
+import type { Files, Services } from '../services/types';
+import { migrate } from './migrations';
+import { photoPath, photosBelow, storedPhotos } from './photoFiles';
 
-const SET_ASIDE_FOLDER = 'documents/set-aside';
+export const SET_ASIDE_FOLDER = 'documents/set-aside';
 
-/** Moves a damaged database and its photos out of the way, so that the app can start empty. */
-export async function setDataAside({ files, newId, setDatabaseAside }: Services): Promise<void> {
-  const folder: AppPath = `${SET_ASIDE_FOLDER}/${newId()}`;
-  // The database first: if this stops halfway, the photos that are left still show the damage.
-  await setDatabaseAside(folder);
-  for (const photoUri of await storedPhotos(files))
-    await files.move(photoPath(photoUri), `${folder}/${photoUri}`);
+export const setDatabaseFileAside = ({ setDatabaseAside, newId }: Services) =>
+  setDatabaseAside(`${SET_ASIDE_FOLDER}/${newId()}`);
+
+/** Moves a damaged database and its photos out of the way, and makes an empty one. */
+export async function startAfresh(services: Services): Promise<void> {
+  const { files, openDatabase } = services;
+  await setDatabaseFileAside(services);
+
+  // A name is one photo for life, so one that is there from an earlier time is the same photo.
+  const there = await photosBelow(SET_ASIDE_FOLDER, files);
+  for (const photoUri of await storedPhotos(files)) {
+    if (there.has(photoUri)) await files.remove(photoPath(photoUri));
+    else await files.move(photoPath(photoUri), `${SET_ASIDE_FOLDER}/${photoUri}`);
+  }
+  // Last, so that a failure above still shows as damage.
+  await migrate(await openDatabase());
 }
 
 export const hasDataSetAside = async (files: Files) =>

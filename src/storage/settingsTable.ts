@@ -19,7 +19,7 @@ export const INITIAL_SETTINGS: Settings = {
 };
 
 export async function readSettings(database: Database): Promise<Settings> {
-  // No setting is worth keeping the user from their items, so a damaged one is passed over.
+  // A damaged one is passed over, so that the others still hold.
   const { rows } = await database.execute('SELECT key, json FROM settings WHERE json_valid(json)');
   const stored = (rows as { key: string; json: string }[]).map(
     ({ key, json }): [string, unknown] => [key, JSON.parse(json)],

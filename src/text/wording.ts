@@ -1,7 +1,7 @@
 import type { Catalog } from '../catalog/createCatalog';
 import type { Source } from '../catalog/types';
 import type { Age } from '../domain/item/ages';
-import type { ItemDetails, RecordDetails } from '../domain/item/item';
+import type { ItemDetails, Photo, RecordDetails } from '../domain/item/item';
 import { ALL_PLACES, NO_PLACE, type PlaceChoice } from '../domain/item/places';
 import { amountOf, isPricePaid, totalOf } from '../domain/plan/amount';
 import type { Bar } from '../domain/timing/bar';
@@ -48,6 +48,15 @@ function itemWording(text: Dictionary, catalog: Catalog) {
     return isPricePaid(item) ? text.plan.asPricePaid(yen(value)) : yen(value);
   }
 
+  /** A bare sum would make the items that lack amounts look free. */
+  function total(entries: readonly Timed[]): string {
+    const lacking = entries.filter(({ item }) => amountOf(item) === null).length;
+    if (lacking === 0) return yen(totalOf(entries));
+    return lacking === entries.length
+      ? text.plan.noAmount
+      : text.plan.atLeast(yen(totalOf(entries)));
+  }
+
   function place(choice: PlaceChoice): string {
     if (choice === ALL_PLACES) return text.list.allPlaces;
     return choice === NO_PLACE ? text.list.noPlace : choice;
@@ -67,11 +76,8 @@ function itemWording(text: Dictionary, catalog: Catalog) {
     firstYear: (item: ItemDetails) => purchaseYear(item) ?? mfgYear(item),
     bothYears,
     amount,
-    /** ¥0 would make items that lack amounts look free. */
-    total: (entries: readonly Timed[]) =>
-      entries.some(({ item }) => amountOf(item) !== null)
-        ? yen(totalOf(entries))
-        : text.plan.noAmount,
+    total,
+    photo: (photo: Photo) => text.papers.types[photo.type],
     place,
     record: ({ type, text: words }: RecordDetails) =>
       words === null

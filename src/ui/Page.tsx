@@ -18,6 +18,8 @@ export function FieldScroller(props: KeyboardAwareScrollViewProps & { ref?: Ref<
   return (
     <KeyboardAwareScrollView
       {...props}
+      // In the default mode, the part of a page that the keyboard uncovers cannot be dragged.
+      mode="layout"
       bottomOffset={CLEARANCE * Math.min(1.5, fontScale)}
       keyboardShouldPersistTaps="handled"
     />

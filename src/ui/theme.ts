@@ -15,8 +15,6 @@ export const lightColors = {
   ok: '#2C6E49',
   soonBar: '#AD6E00',
   pastTint: '#F9EAE6',
-  soonTint: '#F6EEDD',
-  okTint: '#E5F1E9',
 };
 
 type Colors = typeof lightColors;
@@ -37,8 +35,6 @@ export const darkColors: Colors = {
   ok: '#7FCF9F',
   soonBar: '#F0BC5E',
   pastTint: '#412C28',
-  soonTint: '#3B3322',
-  okTint: '#24382D',
 };
 
 export function useColors(): Colors {

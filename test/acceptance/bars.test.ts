@@ -184,7 +184,7 @@ test('a bar that has run out does not read as 42 of 8', async () => {
   await openApp([anItem({ kindId: 'fan', purchaseYear: THIS_YEAR - 42 })]);
   await openItem('Electric fan');
 
-  expect(screen.getByText('42 years; the figure is 8')).toBeVisible();
+  expect(screen.getByText('42 years so far; the figure is 8')).toBeVisible();
 });
 
 test('Detail shows both years, also where there is no bar', async () => {

@@ -65,6 +65,18 @@ test('a scan over a form comes back with that form beneath it', async () => {
   expect(await phone.storedItems()).toMatchObject([{ name: 'Bedroom', model: 'AB-123' }]);
 });
 
+test('a form whose earlier photo went with the screen can still be saved', async () => {
+  const phone = await openApp([], withALabelReader);
+  await beginAdding('TV');
+  await tap('Choose a photo');
+  await tap('Scan the label');
+  await beEndedBehindTheCamera(phone);
+  await tap('Confirm');
+  await tap('Save');
+
+  expect(await phone.storedItems()).toHaveLength(1);
+});
+
 test('a receipt reaches its item', async () => {
   const phone = await openApp([anItem()]);
   await openItem('Refrigerator');

@@ -71,7 +71,7 @@ test('an unanswered line is not dropped without a question', async () => {
 
 test('a line can be corrected', async () => {
   const phone = await pasteList(NOTE);
-  await tap(/^Correct, Refrigerator/);
+  await tap(/^Edit this line, Refrigerator/);
   await type('Price paid (yen)', '19万');
   await tap('Done');
   await tap('Add 2 items');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import type { Item } from '../../src/domain/item/item';
 import type { Services } from '../../src/services/types';
-import { anItem, THIS_YEAR, TODAY } from '../builders';
+import { anItem, aRecord, THIS_YEAR, TODAY } from '../builders';
 import type { Phone } from '../phone';
-import { beginEditing, card, goBack, openApp, openItem, restart, spoken, tap } from './app';
+import { beginEditing, card, goBack, openApp, openItem, restart, spoken, tap, type } from './app';
 
 const dueRows = () => spoken('button', /due for a check$/);
 const anOldFan = () => anItem({ kindId: 'ventilation-fan', purchaseYear: 1985 });
@@ -51,6 +51,16 @@ describe('an old fan with no bars', () => {
     await restart(phone);
 
     expect(card('Ventilation fan')).toHaveTextContent(/A sign was found/);
+  });
+
+  test('stays flagged when a remark is written down', async () => {
+    await openApp([{ ...anOldFan(), records: [aRecord({ type: 'sign' })] }]);
+    await openItem('Ventilation fan');
+    await tap('Add a record');
+    await type('What happened', 'The shop comes on Friday');
+    await tap('Save');
+
+    expect(screen.getByRole('button', { name: /^A sign was found/ })).toBeVisible();
   });
 
   test('is no longer flagged once it is repaired', async () => {

@@ -1,10 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
-import { anItem, aPhotoUri } from '../builders';
+import { anItem, aPhotoUri, exportOf } from '../builders';
 import { aPhone } from '../phone';
 import { filesUnder } from '../standIns/memoryFiles';
 import { aBackup } from '../transfers';
-import { goToTransfer, openApp, restart, settle, shownTitles, start, tap } from './app';
+import {
+  goToTransfer,
+  openApp,
+  pasteIntoTransfer,
+  restart,
+  settle,
+  shownTitles,
+  start,
+  tap,
+} from './app';
 
 const DAMAGED = 'Your data is damaged';
 
@@ -51,6 +60,36 @@ test('a backup can be restored from that screen', async () => {
   expect(phone.photos()).toHaveLength(2);
 });
 
+test('items restored from a text get back the photos that survived', async () => {
+  const phone = await startAfter(emptied);
+  phone.outside.fileToPick = strToU8(exportOf(items));
+  await tap('Restore a backup');
+  await settle();
+
+  expect(phone.photos()).toHaveLength(40);
+});
+
+test('a restore that fails does not become an empty start', async () => {
+  const phone = await startAfter(emptied);
+  phone.outside.fileToPick = await aBackup(items);
+  jest.spyOn(phone.services.files, 'copy').mockRejectedValueOnce(new Error('No space left'));
+  await tap('Restore a backup');
+  await tap('Retry');
+
+  expect(screen.getByText(DAMAGED)).toBeVisible();
+});
+
+test('an emptied database with no photos can still go back to before its last import', async () => {
+  const phone = await pasteIntoTransfer(exportOf([anItem()]), [anItem({ name: 'Earlier' })]);
+  await tap('Merge');
+  phone.changeDatabaseFile(emptied);
+  await restart(phone);
+  await tap(/^Go back to/);
+  await settle();
+
+  expect(shownTitles()).toEqual(['Earlier']);
+});
+
 test('a file that is no backup leaves everything where it was', async () => {
   const phone = await startAfter(emptied);
   phone.outside.fileToPick = strToU8('hello');
@@ -85,6 +124,7 @@ describe('starting empty', () => {
 test.each([
   "UPDATE makers SET json = '{' WHERE position = 0",
   'DROP TABLE kinds',
+  'DROP TABLE settings',
   "UPDATE settings SET json = '{'",
 ])('after %s, the items still open', async (sql) => {
   await restartAfter(sql);

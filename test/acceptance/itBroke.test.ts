@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { Item } from '../../src/domain/item/item';
 import { anItem, aPhoto, aRecord, TODAY } from '../builders';
-import { leaveField, openApp, openItem, spoken, tap, type } from './app';
+import { openApp, openItem, spoken, tap, type } from './app';
 
 async function itBroke(details: Partial<Item>) {
   const phone = await openApp([anItem({ name: 'Ours', ...details })]);
@@ -75,7 +75,6 @@ describe('a quote of ¥28,000', () => {
   test('follows an amount that is corrected there', async () => {
     await quote({ pricePaidYen: 100_000 });
     await type(/^What a new one costs/, '23万');
-    await leaveField(/^What a new one costs/);
 
     expect(screen.getByText('19 more months')).toBeVisible();
   });

@@ -38,7 +38,7 @@ test('items with no place have a chip', async () => {
 });
 
 describe.each([
-  ['Plan', () => openTab('Plan'), /^2033/, '2033, ¥2,000, Theirs'],
+  ['Plan', () => openTab('Plan'), /^2033/, '2033, ¥2,000, Theirs (Refrigerator)'],
   [
     'a year',
     () => openTab('Plan').then(() => tap(/^2033/)),
@@ -103,7 +103,9 @@ describe.each([
   });
 
   test('is said to be lifted', () => {
-    expect(screen.getByText('Saved. A filter that hid it was lifted.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Saved. The filter was cleared so that you can see it.'),
+    ).toBeOnTheScreen();
   });
 });
 

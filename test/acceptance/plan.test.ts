@@ -142,6 +142,12 @@ test('a year whose items have no amounts does not look empty', async () => {
   expect(spoken('button', /^2033/)).toEqual(['2033, No amount yet, Refrigerator']);
 });
 
+test('a year’s total says that it lacks an item’s amount', async () => {
+  await openPlan([anItem(), anItem({ budgetYen: 20_000 })]);
+
+  expect(spoken('button', /^2033/)).toEqual(['2033, ¥20,000+, Refrigerator, Refrigerator']);
+});
+
 describe('items with no amount', () => {
   const fieldOf = (title: string) => `Replacement budget (yen), ${title}`;
 

@@ -27,6 +27,7 @@ test('records show newest first', async () => {
 test('a record can be added', async () => {
   await openWith();
   await tap('Add a record');
+  await tap('Repair', 'radio');
   await chooseDay('Day', '2027-01-31');
   await type('What happened', 'drain pump');
   await type('Cost (yen)', '0');

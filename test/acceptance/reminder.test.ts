@@ -104,12 +104,22 @@ test.each([true, false])(
   },
 );
 
-test('the message goes once notifications are allowed after a refusal', async () => {
+async function allowAfterRefusing() {
   const { outside } = await openSettings();
   outside.notificationsAllowed = false;
   await toggleReminder();
   outside.notificationsAllowed = true;
   await returnToForeground();
+}
+
+test('reminders turn on once notifications are allowed after a refusal', async () => {
+  await allowAfterRefusing();
+
+  expect(screen.getByRole('switch', { name: 'Reminders' })).toBeChecked();
+});
+
+test('the message goes once notifications are allowed after a refusal', async () => {
+  await allowAfterRefusing();
 
   expect(screen.queryByRole('alert')).toBeNull();
 });

@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { anExport, anItem, aPhotoUri, edited, exportOf, manyItems } from '../builders';
+import {
+  anExport,
+  anItem,
+  aPhoto,
+  aPhotoUri,
+  aRecord,
+  edited,
+  exportOf,
+  manyItems,
+} from '../builders';
 import { aPhone } from '../phone';
+import { aBackup } from '../transfers';
 import {
   chooseReplace,
   failNextWrite,
@@ -130,10 +140,29 @@ describe('the preview', () => {
   test('lets the user pick the other side', async () => {
     const phone = await preview();
     await tap(/^This phone/, 'radio');
+    await tap('Merge', 'radio');
     await tap('Merge');
 
     expect(await phone.storedItems()).toMatchObject([{ note: 'My note' }, {}, {}]);
   });
+
+  test.each(['Removed: 1 April 2026 · Repair: drain pump', 'Removed: Warranty card'])(
+    'says "%s" before Replace does so',
+    async (line) => {
+      const phone = await openTransfer([
+        {
+          ...shared,
+          records: [aRecord({ text: 'drain pump' })],
+          otherPhotos: [aPhoto('warranty')],
+        },
+      ]);
+      phone.outside.fileToPick = await aBackup([shared]);
+      await tap('Open a backup file');
+      await tap('Replace', 'radio');
+
+      expect(screen.getByText(line)).toBeVisible();
+    },
+  );
 
   test('names what is skipped, and why', async () => {
     await pasteIntoTransfer(anExport([anItem(), anItem({ name: 'Bedroom', purchaseYear: null })]));

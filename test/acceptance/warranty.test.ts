@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import type { Item } from '../../src/domain/item/item';
 import { anItem } from '../builders';
 import { beginEditing, chooseDay, openApp, openItem, spoken, tap } from './app';
@@ -37,6 +38,13 @@ test('the end can be picked directly', async () => {
   expect(await phone.storedItems()).toMatchObject([{ warrantyEnd: '2030-12-31' }]);
 });
 
+test('a length without a purchase day is asked about, not ignored', async () => {
+  await openWarranty({ warrantyEnd: '2030-12-31' });
+  await tap('5 years');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose the purchase day as well.');
+});
+
 test('a warranty can be cleared', async () => {
   const phone = await openWarranty({ warrantyEnd: '2030-12-31' });
   await tap('Clear the warranty');
@@ -46,9 +54,9 @@ test('a warranty can be cleared', async () => {
 });
 
 test.each([
-  ['the last minute of its last day', new Date(2028, 1, 29, 23, 59), 1],
-  ['the first minute after it', new Date(2028, 2, 1, 0, 0), 0],
-])('at %s, the warranty has this many rows at the top of Detail: %#', async (_, now, count) => {
+  ['the last minute of its last day', 1, new Date(2028, 1, 29, 23, 59)],
+  ['the first minute after it', 0, new Date(2028, 2, 1, 0, 0)],
+])('at %s, the warranty has %i row at the top of Detail', async (_, count, now) => {
   await openApp([anItem({ warrantyEnd: '2028-02-29' })], { now: () => now });
   await openItem('Refrigerator');
 

@@ -20,15 +20,25 @@ test.each([
   expect(shownTitles().length).toBeLessThanOrEqual(30);
 });
 
-test('saving one item writes one row and reads none back', async () => {
+async function saveOneItem() {
   const { database } = await openApp(thousandItems());
   await beginEditing('Item 0');
   await type('Name', 'Kitchen');
   const read = jest.spyOn(database, 'execute');
   const write = jest.spyOn(database, 'executeBatch');
   await tap('Save');
+  return { read, write };
+}
+
+test('saving one item writes one row', async () => {
+  const { write } = await saveOneItem();
 
   expect(write.mock.calls.flat(2).filter(([sql]) => sql.includes('INTO items'))).toHaveLength(1);
+});
+
+test('saving one item reads none back', async () => {
+  const { read } = await saveOneItem();
+
   expect(read).not.toHaveBeenCalled();
 });
 

@@ -45,6 +45,15 @@ test('ageing checks stand in the order of their lists, the water heater first', 
   expect(checksDue(items, catalog, TODAY).ageing.map(({ item }) => item)).toEqual(items.reverse());
 });
 
+test('a sign stands when a merge brings in a check from earlier that day', () => {
+  const records = [
+    aRecord({ type: 'sign', day: TODAY, updatedAt: `${TODAY}T09:00:00.000Z` }),
+    aRecord({ type: 'check', day: TODAY, updatedAt: `${TODAY}T01:00:00.000Z` }),
+  ];
+
+  expect(dueFor({ records }).flagged).toHaveLength(1);
+});
+
 test('a machine that was never checked is due now', () => {
   expect(dueFor(aged('ice-machine', 0)).machines).toMatchObject([{ nextDay: null, isDue: true }]);
 });

@@ -5,8 +5,10 @@ import { lastCheckDay } from './signs';
 
 const MONTHS_BETWEEN_CHECKS = 3;
 
-export const needsRefrigerantChecks = (item: Item) =>
-  !item.checksOff && checkOfKind(item.kindId)?.type === 'refrigerant';
+export const isRefrigerantMachine = ({ kindId }: Item) =>
+  checkOfKind(kindId)?.type === 'refrigerant';
+
+export const needsRefrigerantChecks = (item: Item) => !item.checksOff && isRefrigerantMachine(item);
 
 /** Null for a machine that needs none, or that has never had one and so is due now. */
 export function nextRefrigerantCheck(item: Item): Day | null {

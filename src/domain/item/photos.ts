@@ -13,6 +13,9 @@ export function photosOf({ photoUri, otherPhotos }: Item): readonly Photo[] {
   return photoUri === null ? otherPhotos : [{ uri: photoUri, type: 'product' }, ...otherPhotos];
 }
 
+export const hasPhoto = (item: Item, photoUri: string | null) =>
+  photosOf(item).some(({ uri }) => uri === photoUri);
+
 export function photoUrisOf(items: readonly Item[]): Set<string> {
   return new Set(items.flatMap(photosOf).map(({ uri }) => uri));
 }

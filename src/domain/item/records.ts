@@ -8,9 +8,14 @@ export const blankRecord = (type: RecordType, day: Day): RecordDetails => ({
   text: null,
 });
 
-/** By day, and within a day the last entered first. */
+/** By day, and within a day the last written first, on whichever phone. */
 export function newestFirst(records: readonly ItemRecord[]): ItemRecord[] {
-  return [...records].reverse().sort((a, b) => Date.parse(b.day) - Date.parse(a.day));
+  return [...records]
+    .reverse()
+    .sort(
+      (a, b) =>
+        Date.parse(b.day) - Date.parse(a.day) || Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+    );
 }
 
 export function latestRecord(

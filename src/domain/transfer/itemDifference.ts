@@ -1,11 +1,20 @@
-import { differingFields, type DetailField, type Item } from '../item/item';
-import { photosOf } from '../item/photos';
+import {
+  differingFields,
+  type DetailField,
+  type Item,
+  type ItemRecord,
+  type Photo,
+} from '../item/item';
+import { hasPhoto, photosOf } from '../item/photos';
 import type { Side } from './mergeItems';
 
-export interface Tally {
-  added: number;
-  changed: number;
-  removed: number;
+export type RecordChange =
+  | { change: 'added' | 'removed'; record: ItemRecord }
+  | { change: 'corrected'; record: ItemRecord; before: ItemRecord };
+
+export interface PhotoChange {
+  change: 'added' | 'removed' | 'madeMain';
+  photo: Photo;
 }
 
 /** How an item differs between this phone and the export, and what the import does about it. */
@@ -14,45 +23,45 @@ export interface ItemDifference {
   theirs: Item;
   winner: Side;
   fields: DetailField[];
-  records: Tally;
-  photos: Tally;
+  records: RecordChange[];
+  photos: PhotoChange[];
 }
 
-/** Null where there is nothing to tell the user. */
-export function differenceOf(
-  own: Item,
-  theirs: Item,
-  winner: Side,
-  result: Item,
-): ItemDifference | null {
+export function differenceOf(own: Item, theirs: Item, winner: Side, result: Item): ItemDifference {
   const fields = differingFields(own, theirs).filter((field) => field !== 'photoUri');
-  const records = tally(recordVersions(own), recordVersions(result));
-  const photos = tally(photoRoles(own), photoRoles(result));
-  const differs = fields.length > 0 || hasAny(records) || hasAny(photos);
-  return differs ? { own, theirs, winner, fields, records, photos } : null;
+  const records = recordChanges(own.records, result.records);
+  const photos = photoChanges(own, result);
+  return { own, theirs, winner, fields, records, photos };
 }
 
-export const hasAny = ({ added, changed, removed }: Tally) => added + changed + removed > 0;
+export const isWorthTelling = ({ fields, records, photos }: ItemDifference) =>
+  fields.length + records.length + photos.length > 0;
 
 /** False where this phone's item wins, and gains nothing from the other. */
 export function changesThisPhone({ winner, records, photos }: ItemDifference): boolean {
-  return winner === 'theirs' || hasAny(records) || hasAny(photos);
+  return winner === 'theirs' || records.length + photos.length > 0;
 }
 
-type Version = [key: string, state: unknown];
+function recordChanges(own: readonly ItemRecord[], result: readonly ItemRecord[]): RecordChange[] {
+  const removed = own.filter(({ id }) => !result.some((record) => record.id === id));
+  return [
+    ...removed.map((record): RecordChange => ({ change: 'removed', record })),
+    ...result.flatMap((record): RecordChange[] => {
+      const before = own.find(({ id }) => id === record.id);
+      if (!before) return [{ change: 'added', record }];
+      return before.updatedAt === record.updatedAt ? [] : [{ change: 'corrected', record, before }];
+    }),
+  ];
+}
 
-const recordVersions = (item: Item) =>
-  item.records.map(({ id, updatedAt }): Version => [id, updatedAt]);
-
-const photoRoles = (item: Item) =>
-  photosOf(item).map(({ uri }): Version => [uri, uri === item.photoUri]);
-
-function tally(before: Version[], after: Version[]): Tally {
-  const statesBefore = new Map(before);
-  const kept = after.filter(([key]) => statesBefore.has(key));
-  return {
-    added: after.length - kept.length,
-    changed: kept.filter(([key, state]) => statesBefore.get(key) !== state).length,
-    removed: before.length - kept.length,
-  };
+function photoChanges(own: Item, result: Item): PhotoChange[] {
+  const removed = photosOf(own).filter(({ uri }) => !hasPhoto(result, uri));
+  return [
+    ...removed.map((photo): PhotoChange => ({ change: 'removed', photo })),
+    ...photosOf(result).flatMap((photo): PhotoChange[] => {
+      if (!hasPhoto(own, photo.uri)) return [{ change: 'added', photo }];
+      const isMadeMain = photo.uri === result.photoUri && photo.uri !== own.photoUri;
+      return isMadeMain ? [{ change: 'madeMain', photo }] : [];
+    }),
+  ];
 }

@@ -1,6 +1,6 @@
 import { isNewer, latestOfEach } from '../editTimes';
 import type { Item } from '../item/item';
-import { photosOf } from '../item/photos';
+import { hasPhoto, photosOf } from '../item/photos';
 
 export type Side = 'own' | 'theirs';
 
@@ -8,7 +8,7 @@ export type Side = 'own' | 'theirs';
 export function mergeItems(own: Item, theirs: Item, winner: Side): Item {
   // Their text may have been merged already, which brings an edit's time but not its new photo.
   const isTie = !isNewer(own, theirs) && !isNewer(theirs, own);
-  const bringsNewPhoto = !photosOf(own).some(({ uri }) => uri === theirs.photoUri);
+  const bringsNewPhoto = !hasPhoto(own, theirs.photoUri);
   const theirPhotoLeads = winner === 'theirs' || (isTie && bringsNewPhoto);
 
   return {

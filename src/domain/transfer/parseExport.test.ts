@@ -82,6 +82,11 @@ test.each([
     `${text}\n${exportOf([anItem()]).slice(0, 200)}`,
     'cut-off',
   ],
+  [
+    'a curled export without its start, beside a whole one',
+    `${text}\n${curled(exportOf(manyItems(2))).slice(100)}`,
+    'cut-off',
+  ],
   ['a later revision', text.replace('"revision":2', '"revision":3'), 'newer-format'],
 ])('%s is refused', (_, pasted, reason) => {
   expect(parse(pasted)).toEqual({ ok: false, reason });

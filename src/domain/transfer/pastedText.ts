@@ -5,7 +5,7 @@ type Found = { ok: true; envelopes: Envelope[] } | { ok: false; reason: 'cut-off
 // No item or record has any of these keys, so an export is found whichever of them comes first.
 const START_OF_AN_EXPORT =
   /(?=\{\s*["“”](?:format|revision|checksum|exportedAt|items|savings)["“”]\s*:)/;
-const TRACE_OF_AN_EXPORT = /"item-timing-v|"kindId"\s*:|"updatedAt"\s*:/;
+const TRACE_OF_AN_EXPORT = /["“”]item-timing-v|(?:kindId|updatedAt)["“”]\s*:/;
 // Only an export's last list is followed by a closing brace.
 const END_OF_AN_EXPORT = /\]\s*\}/;
 

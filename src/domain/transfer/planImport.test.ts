@@ -73,6 +73,14 @@ describe('merge', () => {
     ]);
   });
 
+  test('of a text in which only the photo changed is no change', () => {
+    expect(
+      changesNothing(
+        planImport(phone([own]), text([edited(own, { photoUri: theirPhoto })]), 'merge'),
+      ),
+    ).toBe(true);
+  });
+
   test('restores a photo file that has gone missing', () => {
     expect(
       planImport({ ...phone([own]), photos: new Set() }, backup([own]), 'merge').newPhotos,

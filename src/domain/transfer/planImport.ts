@@ -1,10 +1,15 @@
 import { editTime, isNewer, latestOfEach } from '../editTimes';
 import type { Changes, UserData } from '../item/changes';
 import type { Item } from '../item/item';
-import { keepPhotos, photosOf, photoUrisOf } from '../item/photos';
+import { hasPhoto, keepPhotos, photosOf, photoUrisOf } from '../item/photos';
 import { placeKey, type PlaceChoice } from '../item/places';
 import { savingFor, type Saving } from '../plan/savings';
-import { changesThisPhone, differenceOf, type ItemDifference } from './itemDifference';
+import {
+  changesThisPhone,
+  differenceOf,
+  isWorthTelling,
+  type ItemDifference,
+} from './itemDifference';
 import { mergeItems, unitePhotos, type Side } from './mergeItems';
 import type { ExportContents } from './parseExport';
 
@@ -66,7 +71,7 @@ export function planImport(
       const own = keepPhotos(stored, (uri) => phone.photos.has(uri) || inBackup(uri));
       const outcome = reconcile(own, exported, incoming, mode, picks);
       result = outcome.result;
-      const difference = differenceOf(own, exported, outcome.winner, result);
+      const { difference } = outcome;
       if (difference) differences.push(difference);
       const changes = difference !== null && changesThisPhone(difference);
       if (changes || result.updatedAt !== own.updatedAt) updated.push(result);
@@ -99,13 +104,15 @@ function reconcile(
   mode: ImportMode,
   picks?: Picks,
 ) {
-  const isHere = (uri: string) => photosOf(own).some((photo) => photo.uri === uri);
-  const theirs = keepPhotos(exported, (uri) => photos !== null && (photos.has(uri) || isHere(uri)));
+  const theirs = keepPhotos(
+    exported,
+    (uri) => photos !== null && (photos.has(uri) || hasPhoto(own, uri)),
+  );
   const pick = picks?.ids.has(own.id) ? picks : null;
   const theirsWouldWin = mode === 'replace' || isNewer(theirs, own);
   const winner: Side = (pick ? !theirsWouldWin : theirsWouldWin) ? 'theirs' : 'own';
 
-  function unpicked(): Item {
+  function combined(): Item {
     if (mode === 'merge') return mergeItems(own, theirs, winner);
     if (winner === 'own') return own;
     // This phone's photos go only if all of theirs have arrived.
@@ -114,8 +121,10 @@ function reconcile(
   }
 
   // A pick counts as an edit, or the next merge would undo it.
-  const result = pick ? { ...unpicked(), updatedAt: editTime(pick.at, own, theirs) } : unpicked();
-  return { winner, result };
+  const result = pick ? { ...combined(), updatedAt: editTime(pick.at, own, theirs) } : combined();
+  const difference = differenceOf(own, exported, winner, result);
+  // A picked item stays in the preview, so that the pick can be taken back.
+  return { result, difference: pick || isWorthTelling(difference) ? difference : null };
 }
 
 function absentFrom({ items, skipped }: Incoming, ownItems: readonly Item[]): Item[] {
@@ -148,8 +157,10 @@ function savingChanges(before: readonly Saving[], after: readonly Saving[]): Sav
 export const updatedCount = ({ differences }: ImportPlan) =>
   differences.filter(changesThisPhone).length;
 
-export function changesNothing({ changes, newPhotos, savingChanges }: ImportPlan): boolean {
-  return [changes.saved, changes.removedIds, newPhotos, savingChanges].every(
-    ({ length }) => length === 0,
-  );
+/** An item that would gain nothing but another edit time does not count. */
+export function changesNothing(plan: ImportPlan): boolean {
+  const { changes, added, differences, removed, newPhotos, savingChanges } = plan;
+  const savedIds = new Set(changes.saved.map(({ id }) => id));
+  const rewritten = differences.filter(({ own }) => savedIds.has(own.id));
+  return [added, rewritten, removed, newPhotos, savingChanges].every(({ length }) => length === 0);
 }

@@ -21,6 +21,7 @@ interface Props {
 export function QuoteCard({ timed, quote, onChangeQuote }: Props) {
   const { broken, form } = useText();
   const [typing, setTyping] = useState(false);
+  const [budgetYen, setBudgetYen] = useState(timed.item.budgetYen);
   const checked = checkYen(quote);
 
   return (
@@ -34,8 +35,12 @@ export function QuoteCard({ timed, quote, onChangeQuote }: Props) {
         onFocus={() => setTyping(true)}
         onBlur={() => setTyping(false)}
       />
-      {checked.yen !== null && <Worth timed={timed} quoteYen={checked.yen} />}
-      {quote !== '' && <BudgetField item={timed.item} label={broken.newOneCosts} />}
+      {checked.yen !== null && (
+        <Worth timed={{ ...timed, item: { ...timed.item, budgetYen } }} quoteYen={checked.yen} />
+      )}
+      {quote !== '' && (
+        <BudgetField item={timed.item} label={broken.newOneCosts} onType={setBudgetYen} />
+      )}
     </Card>
   );
 }

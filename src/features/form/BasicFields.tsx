@@ -47,10 +47,10 @@ export function BasicFields({ form }: { form: Form }) {
 /** Custom years that were typed for another kind go on overriding this one's, so they are pointed out. */
 function CarriedOverYears({ form: { draft, change } }: { form: Form }) {
   const text = useText();
-  const hasCustomYears = draft.customUseYears !== '' || draft.customPartsYears !== '';
-  const [typedFor, setTypedFor] = useState(draft.kindId);
-  if (!hasCustomYears && typedFor !== draft.kindId) setTypedFor(draft.kindId);
-  if (typedFor === draft.kindId) return null;
+  const years = draft.customUseYears + draft.customPartsYears;
+  const [typed, setTyped] = useState({ years, forKindId: draft.kindId });
+  if (years !== typed.years) setTyped({ years, forKindId: draft.kindId });
+  if (years === '' || typed.forKindId === draft.kindId) return null;
 
   return (
     <View>

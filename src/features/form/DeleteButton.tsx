@@ -1,4 +1,4 @@
-import { needsRefrigerantChecks } from '../../domain/checks/refrigerant';
+import { isRefrigerantMachine } from '../../domain/checks/refrigerant';
 import type { Item } from '../../domain/item/item';
 import { useInventory, useItem } from '../../storage/InventoryProvider';
 import { known } from '../../text/facts';
@@ -22,7 +22,7 @@ export function DeleteButton({ itemId, onDeleted }: { itemId: string; onDeleted:
   async function askAndDelete(item: Item) {
     const warnings = known([
       form.deleteMessage,
-      needsRefrigerantChecks(item) && form.keepRefrigerantRecords,
+      isRefrigerantMachine(item) && form.keepRefrigerantRecords,
     ]);
     if (!(await confirmDelete(form.deleteTitle(wording.title(item)), warnings.join('\n\n'))))
       return;

@@ -53,9 +53,9 @@ export function ItemForm({ itemId, start, focus, interrupted, onScanNext }: Prop
   const saveAnd = (leave: (saved: Item) => void) =>
     task.run(text.form.saveFailed, async () => {
       if (finished.current) return;
-      Keyboard.dismiss();
       form.showErrors();
       if (form.problems.length > 0) return reveal(form.problems);
+      Keyboard.dismiss();
 
       const saved = await store();
       if (saved) finish(() => leave(saved));

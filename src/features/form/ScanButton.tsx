@@ -13,15 +13,23 @@ interface Props {
   recovered: string | null;
 }
 
-export function ScanButton({ form: { change }, inProgress, recovered }: Props) {
+export function ScanButton({ form: { draft, change }, inProgress, recovered }: Props) {
   const text = useText();
   const [scan, setScan] = useState<Pick<Props, 'recovered'> | null>(
     recovered === null ? null : { recovered },
   );
 
   // What the label lacks must not erase what the form already has.
-  function fill({ kindId, makerId, makerFree, model, mfgYear, customUseYears }: ConfirmedLabel) {
-    change({ kindId });
+  function fill({
+    kindId,
+    name,
+    makerId,
+    makerFree,
+    model,
+    mfgYear,
+    customUseYears,
+  }: ConfirmedLabel) {
+    change({ kindId, name: draft.name || (name ?? '') });
     if (makerId !== null || makerFree !== '') change({ makerId, makerFree });
     if (model !== '') change({ model });
     if (mfgYear !== null) change({ mfgYear });

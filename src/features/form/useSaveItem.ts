@@ -26,9 +26,8 @@ export function useSaveItem(itemId: string | null, form: Form) {
     if (itemId === null) return inventory.add(form.details);
     if (!stored) throw new Error('The item has been deleted');
 
-    // Without a change there is no edit, which would otherwise win the next merge.
     const changes = form.changes();
-    if (Object.keys(changes).length > 0) await inventory.update(itemId, changes);
+    await inventory.update(itemId, changes);
     return { ...stored, ...changes };
   }
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isRefrigerantMachine } from '../../domain/checks/refrigerant';
 import { ageIn } from '../../domain/item/item';
-import { successorOf, type ReplacedItem } from '../../domain/plan/history';
+import { isReplaced, successorOf, type ReplacedItem } from '../../domain/plan/history';
 import { useInventory, useItems } from '../../storage/InventoryProvider';
 import { dotted } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
@@ -18,7 +19,7 @@ import { useTask } from '../../ui/useTask';
 import { openAdd, openDetail } from '../navigation';
 
 export function ReplacedCard({ item }: { item: ReplacedItem }) {
-  const { history, common } = useText();
+  const { history, common, form } = useText();
   const wording = useWording();
   const inventory = useInventory();
   const task = useTask();
@@ -50,11 +51,14 @@ export function ReplacedCard({ item }: { item: ReplacedItem }) {
           onPress={() => openAdd({ successorOf: item.id })}
         />
       )}
-      <Button
-        label={history.bringBack}
-        look="secondary"
-        onPress={() => (successor ? setAsking(true) : bringBack('keep'))}
-      />
+      {/* A line of replacements is taken back from its newest end. */}
+      {!(successor && isReplaced(successor)) && (
+        <Button
+          label={history.bringBack}
+          look="secondary"
+          onPress={() => (successor ? setAsking(true) : bringBack('keep'))}
+        />
+      )}
       {!asking && <Notice message={task.failure} />}
 
       {asking && successor && (
@@ -62,6 +66,7 @@ export function ReplacedCard({ item }: { item: ReplacedItem }) {
           <Page>
             <Heading>{history.successorQuestion(wording.title(successor))}</Heading>
             <Text>{history.successorHint}</Text>
+            {isRefrigerantMachine(successor) && <Text>{form.keepRefrigerantRecords}</Text>}
           </Page>
           <Footer>
             <Notice message={task.failure} />

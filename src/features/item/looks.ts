@@ -6,15 +6,14 @@ import type { ColorRole } from '../../ui/theme';
 interface StatusLook {
   icon: IconName;
   ink: ColorRole;
-  ground: ColorRole;
   bar: ColorRole;
 }
 
 export const STATUS_LOOKS: Record<ItemStatus, StatusLook> = {
-  past: { icon: 'alert-circle', ink: 'past', ground: 'pastTint', bar: 'past' },
-  soon: { icon: 'clock-outline', ink: 'soon', ground: 'soonTint', bar: 'soonBar' },
-  ok: { icon: 'check-circle-outline', ink: 'ok', ground: 'okTint', bar: 'ok' },
-  noData: { icon: 'help-circle-outline', ink: 'muted', ground: 'background', bar: 'track' },
+  past: { icon: 'alert-circle', ink: 'past', bar: 'past' },
+  soon: { icon: 'clock-outline', ink: 'soon', bar: 'soonBar' },
+  ok: { icon: 'check-circle-outline', ink: 'ok', bar: 'ok' },
+  noData: { icon: 'help-circle-outline', ink: 'muted', bar: 'track' },
 };
 
 // The catalog's test checks every kind's icon against the font.

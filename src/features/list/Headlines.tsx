@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { totalOf } from '../../domain/plan/amount';
 import { dueIn } from '../../domain/plan/budget';
 import { useCurrentYear } from '../../services/Clock';
-import { yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
+import { useWording } from '../../text/useWording';
 import { RowsCard } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { useChecksDue } from '../checks/useChecksDue';
@@ -17,10 +17,9 @@ export function Headlines() {
   const currentYear = useCurrentYear();
   const items = useItemsAtPlace();
   const checksCount = useChecksDue().count;
-  const { count, totalYen } = useMemo(() => {
-    const due = dueIn(currentYear, items);
-    return { count: due.length, totalYen: totalOf(due) };
-  }, [currentYear, items]);
+  const wording = useWording();
+  const due = useMemo(() => dueIn(currentYear, items), [currentYear, items]);
+  const count = due.length;
 
   return (
     <RowsCard ground="tint">
@@ -28,7 +27,7 @@ export function Headlines() {
         tone="answer"
         icon="calendar-clock"
         label={list.thisYear(count)}
-        aside={totalYen > 0 ? yen(totalYen) : null}
+        aside={totalOf(due) > 0 ? wording.total(due) : null}
         onPress={() => (count > 0 ? openPlanPart(currentYear) : router.navigate('/plan'))}
       />
       {checksCount > 0 && (

@@ -7,6 +7,7 @@ import { useText } from '../../text/TextProvider';
 import { TextButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { FieldScroller } from '../../ui/Page';
 import { NO_FILTER, useChangeFilter, useFilter, useItemsAtPlace } from '../filter/FilterProvider';
 import { HistoryLink } from '../history/HistoryLink';
 import { ListCard } from './ListCard';
@@ -29,6 +30,7 @@ export function ItemList() {
       keyExtractor={(row) => (isHeading(row) ? row.status : row.item.id)}
       getItemType={(row) => (isHeading(row) ? 'heading' : 'card')}
       renderItem={renderRow}
+      renderScrollComponent={FieldScroller}
       ListHeaderComponent={ListHeader}
       ListEmptyComponent={
         <EmptyState icon="magnify" title={text.common.noMatches} hint={text.list.noMatchesHint}>

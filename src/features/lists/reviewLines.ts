@@ -1,4 +1,5 @@
 import { firstYearOfUse, type Item, type ItemDetails } from '../../domain/item/item';
+import { placeKeyOf } from '../../domain/item/places';
 import type { LeftOut, ListRow } from '../../domain/lists/listRow';
 import { matchOwned } from '../../domain/lists/matchOwned';
 
@@ -19,10 +20,10 @@ export interface ReviewLine {
 export function reviewLines(
   rows: readonly ListRow[],
   owned: readonly Item[],
-  place: string | null,
+  chosenPlace: string | null,
 ): ReviewLine[] {
-  const placed = rows.map((row) => ({ ...row, place: row.place ?? place }));
-  const matches = matchOwned(placed, owned);
+  const placed = rows.map((row) => ({ ...row, place: row.place ?? chosenPlace }));
+  const matches = matchOwned(placed, asTheListWouldPlaceThem(owned, placed, chosenPlace));
   const lines = placed.map(({ text, leftOut, ...details }, id): ReviewLine => {
     const reason = matches[id] === 'same' ? 'owned' : leftOut;
     return {
@@ -36,6 +37,18 @@ export function reviewLines(
   });
   // Sorted once, so that no line moves away while the user answers it.
   return lines.sort((a, b) => STANDINGS.indexOf(standingOf(a)) - STANDINGS.indexOf(standingOf(b)));
+}
+
+/** A line that names no place may have been added before at any place that was chosen then. */
+function asTheListWouldPlaceThem(
+  owned: readonly Item[],
+  rows: readonly ListRow[],
+  chosenPlace: string | null,
+) {
+  if (chosenPlace !== null)
+    return owned.map((item) => ({ ...item, place: item.place ?? chosenPlace }));
+  const named = new Set(rows.map(placeKeyOf));
+  return owned.map((item) => (named.has(placeKeyOf(item)) ? item : { ...item, place: null }));
 }
 
 export const hasKind = (details: LineDetails): details is ItemDetails => details.kindId !== null;

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { layout, radius, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { Picture } from '../picture/Picture';
-import { AddPaperSheet } from './AddPaperSheet';
+import { AddPaper } from './AddPaper';
 import { PhotoViewer } from './PhotoViewer';
 
 /** Every photo of an item: of the thing itself, its receipt and its warranty card. */
@@ -47,7 +47,7 @@ export function PapersCard({ item }: { item: Item }) {
         ))}
       </View>
 
-      {adding && <AddPaperSheet itemId={item.id} onClose={() => setAdding(false)} />}
+      {adding && <AddPaper itemId={item.id} onClose={() => setAdding(false)} />}
       {viewed && <PhotoViewer itemId={item.id} photo={viewed} onClose={() => setViewed(null)} />}
     </Card>
   );

@@ -6,7 +6,7 @@ import type { ItemDetails } from '../../domain/item/item';
 import { MAX_LINE_LENGTH } from '../../domain/item/limits';
 import { cleanLine } from '../../domain/item/typedText';
 import { recogniseName } from '../../domain/lists/recogniseName';
-import { indexByNames, search } from '../../domain/search/matching';
+import { fold, indexByNames, search } from '../../domain/search/matching';
 import { useCatalog } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { RowsCard } from '../../ui/Card';
@@ -49,12 +49,15 @@ export function KindPicker({ onPick, header }: Props) {
   }));
 
   function pick(id: string) {
-    // "Other" says nothing, so the item is named as typed, unless that was only the word "other".
-    const needsName =
-      OTHER_KIND_IDS.includes(id) &&
-      search(index, query).filter((kind) => OTHER_KIND_IDS.includes(kind.id)).length <
-        OTHER_KIND_IDS.length;
-    onPick({ kindId: id, makerId, name: needsName ? cleanName(query) : null });
+    // "Other" says nothing, so such an item is named as typed, unless that was the label itself.
+    const typedTheLabel = fold(`${text.catalog.kind(catalog.kind(id))} そのた`).includes(
+      fold(query),
+    );
+    onPick({
+      kindId: id,
+      makerId,
+      name: OTHER_KIND_IDS.includes(id) && !typedTheLabel ? cleanName(query) : null,
+    });
   }
 
   return (

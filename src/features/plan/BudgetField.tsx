@@ -1,15 +1,24 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { checkYen } from '../../domain/item/draft';
 import type { Item } from '../../domain/item/item';
 import { useInventory } from '../../storage/InventoryProvider';
 import { grouped, yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
 import { useWording } from '../../text/useWording';
+import { showToast } from '../../ui/toasts';
 import { useAttempt } from '../../ui/useAttempt';
 import { YenField } from '../../ui/YenField';
 
-/** An item's budget, edited where it stands. It is saved on leaving the field or the screen. */
-export function BudgetField({ item, label }: { item: Item; label: string }) {
+interface Props {
+  item: Item;
+  label: string;
+  /** Gives each valid amount as it is typed, before it is saved. */
+  onType?: (budgetYen: number | null) => void;
+}
+
+/** An item's budget, edited where it stands. It is saved on leaving the field, screen or app. */
+export function BudgetField({ item, label, onType }: Props) {
   const { form, common, plan } = useText();
   const wording = useWording();
   const inventory = useInventory();
@@ -25,14 +34,24 @@ export function BudgetField({ item, label }: { item: Item; label: string }) {
     if (!checked.isValid) return;
 
     await attempt(common.saveFailed, async () => {
-      if (checked.yen !== item.budgetYen)
-        await inventory.update(item.id, { budgetYen: checked.yen });
+      await inventory.update(item.id, { budgetYen: checked.yen });
       setTyped(null);
     });
   }
 
-  const saveOnLeaving = useEffectEvent(save);
-  useEffect(() => () => void saveOnLeaving(), []);
+  const saveOnLeaving = useEffectEvent(async () => {
+    // The error beside the field would go unseen.
+    if (typed !== null && !checkYen(typed).isValid)
+      showToast(common.labelled(wording.title(item), form.badYen), 'error');
+    await save();
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void saveOnLeaving());
+    return () => {
+      subscription.remove();
+      void saveOnLeaving();
+    };
+  }, []);
 
   return (
     <YenField
@@ -47,6 +66,8 @@ export function BudgetField({ item, label }: { item: Item; label: string }) {
       onChangeText={(next) => {
         setTyped(next);
         setErrorShown(false);
+        const checked = checkYen(next);
+        if (checked.isValid) onType?.(checked.yen);
       }}
       onBlur={save}
     />

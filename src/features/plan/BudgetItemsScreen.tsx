@@ -44,6 +44,9 @@ export function BudgetItemsScreen() {
               {year && <Amount label={plan.total} amountYen={year.totalYen} />}
               <Amount label={plan.monthly} amountYen={budget.monthlyYen} />
             </View>
+            {budget.withoutAmount.length > 0 && (
+              <Hint>{plan.coversSome(budget.withoutAmount.length)}</Hint>
+            )}
           </View>
         }
         ListEmptyComponent={<Hint>{plan.nothingDue}</Hint>}

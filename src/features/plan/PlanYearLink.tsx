@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { Timed } from '../../domain/timing/timing';
 import { dotted } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
@@ -19,7 +20,11 @@ export function PlanYearLink({ timed, brief = false }: { timed: Timed; brief?: b
         icon="calendar-edit"
         label={brief ? briefly : dotted([when, plan.planAYear])}
         spoken={common.sentence([plan.planAYear, wording.title(timed.item), when])}
-        onPress={() => setPlanning(true)}
+        onPress={() => {
+          // Leaving an amount's field saves it, so the sheet counts what was just typed.
+          Keyboard.dismiss();
+          setPlanning(true);
+        }}
       />
       {planning && <PlanYearSheet timed={timed} onClose={() => setPlanning(false)} />}
     </>

@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
 import { useState } from 'react';
+import { ALL_PLACES } from '../../domain/item/places';
 import { useServices } from '../../services/ServicesContext';
 import { useInventory } from '../../storage/InventoryProvider';
+import { dotted } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
+import { useWording } from '../../text/useWording';
 import { Button, ButtonRow } from '../../ui/Button';
 import { RowsCard } from '../../ui/Card';
 import { CheckboxRow } from '../../ui/Checkbox';
@@ -14,13 +17,13 @@ import { TaskStatus } from '../../ui/TaskStatus';
 import { useTask } from '../../ui/useTask';
 import { useChosenPlace } from '../filter/FilterProvider';
 import { PlaceChips } from '../filter/PlaceChips';
-import { PlaceLine } from '../filter/PlaceLine';
 import { useFileExport } from '../transfer/useFileExport';
 import { PRINT_PARTS, printoutHtml, type PrintPart } from './printout';
 
 export function PrintScreen() {
   const { printer, now } = useServices();
   const text = useText();
+  const wording = useWording();
   const inventory = useInventory();
   const place = useChosenPlace();
   const fileExport = useFileExport();
@@ -47,10 +50,14 @@ export function PrintScreen() {
 
   return (
     <Screen>
-      <Stack.Screen options={{ title: text.print.title }} />
+      <Stack.Screen
+        options={{
+          title: dotted([text.print.title, place !== ALL_PLACES && wording.place(place)]),
+        }}
+      />
       <Page>
         <PlaceChips />
-        <PlaceLine />
+
         <RowsCard>
           {PRINT_PARTS.map((part) => (
             <CheckboxRow

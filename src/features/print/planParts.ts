@@ -1,4 +1,4 @@
-import { amountOf, isPricePaid, totalOf } from '../../domain/plan/amount';
+import { amountOf, isPricePaid } from '../../domain/plan/amount';
 import { planBudget } from '../../domain/plan/budget';
 import type { Bar } from '../../domain/timing/bar';
 import type { BarName, Timed } from '../../domain/timing/timing';
@@ -47,7 +47,7 @@ export function itemsPart({ timed, withPrices, text, wording }: Paper): Markup {
     '',
     '',
     '',
-    markup`<b>${yen(totalOf(timed))}</b>`,
+    markup`<b>${wording.total(timed)}</b>`,
   ];
 
   return markup`<section>

@@ -51,6 +51,14 @@ test('only the ticked parts are printed', () => {
   ]);
 });
 
+test('a sign that was found is printed, even with checks off', () => {
+  expect(
+    print([anItem({ checksOff: true, records: [aRecord({ type: 'sign' })] })], {
+      parts: ['signs'],
+    }),
+  ).toContain('A sign was found');
+});
+
 test('another place’s items are left off', () => {
   expect(print([anItem({ name: 'Theirs', place: 'Parents' })], { place: 'Home' })).not.toContain(
     'Theirs',

@@ -29,7 +29,7 @@ export function RecordsCard({ item, only }: { item: Item; only?: RecordType }) {
         <AddingHeading
           title={only ? text.records.titleOf(text.records.types[only]) : text.fields.records}
           addLabel={text.records.add}
-          onAdd={() => setEditing(blankRecord(only ?? 'repair', today))}
+          onAdd={() => setEditing(blankRecord(only ?? 'note', today))}
         />
         {shown.map((record) => (
           <RecordRow key={record.id} record={record} onPress={() => setEditing(record)} />

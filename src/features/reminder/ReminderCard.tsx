@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useReadOnOpen } from '../../services/useReadOnOpen';
 import { useInventory, useSettings } from '../../storage/InventoryProvider';
@@ -26,8 +26,12 @@ export function ReminderCard() {
   const [wanted, setWanted] = useState(reminderOn);
 
   // The permission can be given or withdrawn in the phone's settings at any time.
+  const onPermission = useEffectEvent(async (isAllowed: boolean) => {
+    setAllowed(isAllowed);
+    if (isAllowed && wanted && !reminderOn) await task.run(common.saveFailed, () => turn(true));
+  });
   useEffect(() => {
-    notifications.isAllowed().then(setAllowed, logError);
+    notifications.isAllowed().then((isAllowed) => onPermission(isAllowed), logError);
   }, [openedAt, notifications, logError]);
 
   const offerToStopPausing = () =>

@@ -6,12 +6,12 @@ import { useText } from '../../text/TextProvider';
 import { Chip } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import { layout } from '../../ui/theme';
-import { KindSheet } from '../pickers/KindPicker';
+import { KindSheet, type PickedKind } from '../pickers/KindPicker';
 
 interface Props {
   namedKinds: Kind[];
   kindId: string | null;
-  onChange: (kindId: string) => void;
+  onChange: (picked: PickedKind) => void;
 }
 
 /** The kinds that the label names, then the picker for any other. */
@@ -30,7 +30,7 @@ export function KindChoice({ namedKinds, kindId, onChange }: Props) {
             key={kind.id}
             label={text.catalog.kind(kind)}
             selected={kind.id === kindId}
-            onPress={() => onChange(kind.id)}
+            onPress={() => onChange({ kindId: kind.id })}
           />
         ))}
         <Chip
@@ -38,9 +38,7 @@ export function KindChoice({ namedKinds, kindId, onChange }: Props) {
           onPress={() => setPicking(true)}
         />
       </View>
-      {picking && (
-        <KindSheet onPick={(picked) => onChange(picked.kindId)} onClose={() => setPicking(false)} />
-      )}
+      {picking && <KindSheet onPick={onChange} onClose={() => setPicking(false)} />}
     </Field>
   );
 }

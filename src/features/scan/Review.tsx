@@ -20,6 +20,7 @@ import { Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { YearChoice } from '../../ui/YearChoice';
 import { STATUS_LOOKS } from '../item/looks';
+import type { PickedKind } from '../pickers/KindPicker';
 import { MakerField } from '../pickers/MakerField';
 import { WidePicture } from '../picture/Picture';
 import { KindChoice } from './KindChoice';
@@ -28,7 +29,7 @@ import type { Reading } from './useScan';
 
 type LabelValues = Pick<Draft, 'makerId' | 'makerFree' | 'model' | 'mfgYear'>;
 
-export type ConfirmedLabel = LabelValues & Pick<ItemDetails, 'kindId' | 'customUseYears'>;
+export type ConfirmedLabel = LabelValues & Pick<ItemDetails, 'kindId' | 'name' | 'customUseYears'>;
 
 interface Props {
   reading: Reading;
@@ -57,7 +58,8 @@ export function Review({
     model: found.model ?? '',
     mfgYear: onlyOne(found.years),
   });
-  const [kindId, setKindId] = useState(initialKindId);
+  const [picked, setPicked] = useState<PickedKind | null>(null);
+  const kindId = picked?.kindId ?? initialKindId;
   const [triedToConfirm, setTriedToConfirm] = useState(false);
 
   // A published figure is not overridden unasked.
@@ -71,7 +73,9 @@ export function Review({
   };
   const foundNothing =
     isMissing.maker && isMissing.model && isMissing.year && found.useYears === null;
-  const notFound = <Badge label={text.scan.notFound} {...STATUS_LOOKS.noData} />;
+  const notFound = (
+    <Badge label={text.scan.notFound} ground="background" {...STATUS_LOOKS.noData} />
+  );
   const yearLabel =
     found.years.length > 1 ? text.scan.yearCandidates(found.years.length) : text.fields.mfgYear;
 
@@ -83,7 +87,12 @@ export function Review({
   function confirm() {
     setTriedToConfirm(true);
     if (kindId !== null)
-      onConfirm({ ...values, kindId, customUseYears: takesUseYears ? found.useYears : null });
+      onConfirm({
+        ...values,
+        kindId,
+        name: picked?.name ?? null,
+        customUseYears: takesUseYears ? found.useYears : null,
+      });
   }
 
   return (
@@ -122,7 +131,7 @@ export function Review({
               onChange={(mfgYear) => edit({ mfgYear })}
             />
           </Field>
-          <KindChoice namedKinds={namedKinds} kindId={kindId} onChange={setKindId} />
+          <KindChoice namedKinds={namedKinds} kindId={kindId} onChange={setPicked} />
           {found.useYears !== null && (
             <CheckboxRow
               label={text.scan.takeUseYears(found.useYears)}

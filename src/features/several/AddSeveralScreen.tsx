@@ -2,9 +2,8 @@ import { router, Stack } from 'expo-router';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ROOMS, USUAL_KINDS } from '../../catalog/usualKinds';
-import { BLANK_DETAILS } from '../../domain/item/item';
-import { MAX_LINE_LENGTH } from '../../domain/item/limits';
-import { cleanLine } from '../../domain/item/typedText';
+import { draftChecker, draftOf } from '../../domain/item/draft';
+import { useCurrentYear } from '../../services/Clock';
 import { useInventory } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { Button } from '../../ui/Button';
@@ -32,6 +31,7 @@ export function AddSeveralScreen() {
   const text = useText();
   const inventory = useInventory();
   const announceSaved = useAnnounceSaved();
+  const currentYear = useCurrentYear();
   const task = useTask();
   const tally = useTally();
   const [set, setSet] = useState<(typeof SETS)[number]>('home');
@@ -41,13 +41,13 @@ export function AddSeveralScreen() {
 
   async function save() {
     if (finished.current) return;
-    const place = cleanLine(typedPlace);
-    if (Array.from(place).length > MAX_LINE_LENGTH)
+    const check = draftChecker(inventory.catalog.kindIds, currentYear);
+    const checked = tally.owned.map((own) => check(draftOf({ ...own, place: typedPlace })));
+    // The place is all that is typed here.
+    if (checked.some(({ problems }) => problems.length > 0))
       return task.fail(text.common.labelled(text.fields.place, text.form.problems.place));
 
-    const items = await inventory.addAll(
-      tally.owned.map((own) => ({ ...BLANK_DETAILS, ...own, place: place || null })),
-    );
+    const items = await inventory.addAll(checked.map(({ details }) => details));
     finished.current = true;
     announceSaved(items, text.several.added(items.length));
     router.dismissTo('/');
@@ -62,7 +62,7 @@ export function AddSeveralScreen() {
           <Row
             icon="table-arrow-down"
             label={text.lists.entry}
-            onPress={() => router.navigate('/bring-list')}
+            onPress={() => router.replace('/bring-list')}
           />
         </RowsCard>
         <Segments values={SETS} labels={text.several.sets} selected={set} onSelect={setSet} />

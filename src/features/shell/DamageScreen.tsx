@@ -3,7 +3,7 @@ import { createCatalog } from '../../catalog/createCatalog';
 import { useServices } from '../../services/ServicesContext';
 import type { PendingImport } from '../../storage/importing';
 import { restoreAfterDamage } from '../../storage/restoreAfterDamage';
-import { setDataAside } from '../../storage/setAside';
+import { startAfresh } from '../../storage/setAside';
 import { useText } from '../../text/TextProvider';
 import { Button, TextButton } from '../../ui/Button';
 import { TaskStatus } from '../../ui/TaskStatus';
@@ -46,7 +46,7 @@ export function DamageScreen({ onRetry }: { onRetry: () => void }) {
   const startEmpty = () =>
     task.run(trouble.recoveryFailed, async () => {
       if (!(await agreesTo(trouble.startEmptyTitle, trouble.startEmpty))) return;
-      await setDataAside(services);
+      await startAfresh(services);
       onRetry();
     });
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../text/TextProvider';
 import { Icon, type IconName } from '../../ui/Icon';
 import { textStyles, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 const HEIGHT_WITHOUT_LABEL = 40;
 
@@ -31,6 +32,10 @@ export function TabsLayout() {
       screenOptions={{
         // Each tab's title scrolls with its content, which a small phone needs the room for.
         headerShown: false,
+        // The app's own, so that the second half of a double tap cannot land on a tab.
+        tabBarButton: ({ ref: _ref, href: _href, ...tab }) => (
+          <Touchable label={tab['aria-label'] ?? ''} {...tab} />
+        ),
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: textStyles.caption,
         tabBarStyle: {

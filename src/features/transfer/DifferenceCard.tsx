@@ -1,45 +1,38 @@
 import { StyleSheet, View } from 'react-native';
-import type { DetailField, Item } from '../../domain/item/item';
-import { hasAny, type ItemDifference, type Tally } from '../../domain/transfer/itemDifference';
+import type { ItemDifference } from '../../domain/transfer/itemDifference';
 import type { Side } from '../../domain/transfer/mergeItems';
+import type { ImportMode } from '../../domain/transfer/planImport';
 import { dotted } from '../../text/facts';
-import { grouped } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
 import { useWording } from '../../text/useWording';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Hint, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
 import { layout, radius, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useDifferenceWording } from './useDifferenceWording';
 
 const SIDES: Side[] = ['own', 'theirs'];
 
 interface Props {
   difference: ItemDifference;
+  mode: ImportMode;
   onPickOtherSide: () => void;
 }
 
 /** Both sides' values of each field that differs, the winning side marked. */
-export function DifferenceCard({ difference, onPickOtherSide }: Props) {
+export function DifferenceCard({ difference, mode, onPickOtherSide }: Props) {
   const text = useText();
   const wording = useWording();
   const colors = useColors();
-  const valueOf = useFieldValue();
-  const { own, winner, fields, records, photos } = difference;
-  const told = (label: string, tally: Tally) =>
-    hasAny(tally) && (
-      <Hint>
-        {text.common.labelled(
-          label,
-          text.importing.effect(tally.added, tally.changed, tally.removed),
-        )}
-      </Hint>
-    );
+  const { valueOf, effects } = useDifferenceWording();
+  const { own, winner, fields } = difference;
 
   return (
     <Card style={styles.card}>
       <Text variant="bodyStrong">{dotted([wording.fullTitle(own), own.place])}</Text>
-      {fields.length > 0 &&
+      {/* Merge unites records and photos whichever side wins. */}
+      {(fields.length > 0 || mode === 'replace') &&
         SIDES.map((side) => {
           const wins = side === winner;
           const values = fields.map((field) =>
@@ -68,42 +61,22 @@ export function DifferenceCard({ difference, onPickOtherSide }: Props) {
                     ? text.common.qualified(text.importing.sides[side], text.importing.wins)
                     : text.importing.sides[side]}
                 </Text>
-                <Text variant="detail">{values.join('\n')}</Text>
+                {values.map((value) => (
+                  <Text key={value} variant="detail">
+                    {value}
+                  </Text>
+                ))}
               </View>
             </Touchable>
           );
         })}
-      {told(text.fields.records, records)}
-      {told(text.fields.otherPhotos, photos)}
+      {effects(difference).map((line, index) => (
+        <Text key={index} variant="detail">
+          {line}
+        </Text>
+      ))}
     </Card>
   );
-}
-
-function useFieldValue() {
-  const { importing, spreadsheet, dates } = useText();
-  const wording = useWording();
-
-  return function valueOf(item: Item, field: DetailField): string {
-    const value = item[field];
-    if (value === null || value === false) return importing.empty;
-    switch (field) {
-      case 'kindId':
-        return wording.kind(item);
-      case 'makerId':
-        return wording.maker(item) ?? String(value);
-      case 'budgetYen':
-      case 'pricePaidYen':
-        return grouped(Number(value));
-      case 'warrantyEnd':
-        return dates.day(String(value));
-      case 'purchaseApprox':
-      case 'checksOff':
-      case 'predecessorId':
-        return spreadsheet.yes;
-      default:
-        return String(value);
-    }
-  };
 }
 
 const styles = StyleSheet.create({

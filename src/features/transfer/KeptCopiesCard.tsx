@@ -1,4 +1,5 @@
 import type { UndoCopy } from '../../storage/undoCopies';
+import { known } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
 import { Card } from '../../ui/Card';
 import { Link } from '../../ui/Link';
@@ -16,13 +17,14 @@ interface Props {
 }
 
 export function KeptCopiesCard({ task, onGoBack, onDeleted }: Props) {
-  const { importing, dates, form } = useText();
+  const { importing, dates, form, common } = useText();
   const confirmDelete = useConfirmDelete();
   const { copies, hasSetAside, deleteAll } = useKeptCopies();
   if (copies.length === 0 && !hasSetAside) return null;
 
   async function askAndDelete() {
-    if (!(await confirmDelete(importing.deleteCopiesTitle))) return;
+    const warnings = known([hasSetAside && importing.setAsideHint, common.cannotBeUndone]);
+    if (!(await confirmDelete(importing.deleteCopiesTitle, warnings.join('\n\n')))) return;
     await deleteAll();
     onDeleted();
   }

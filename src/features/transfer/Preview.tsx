@@ -43,9 +43,9 @@ export function Preview({
 }: Props) {
   const { now } = useServices();
   const { importing, common } = useText();
-  const [{ mode, picks }, setChoice] = useState<{ mode: ImportMode; picks?: Picks }>({
-    mode: isUndo ? 'replace' : 'merge',
-  });
+  const [mode, setMode] = useState<ImportMode>(isUndo ? 'replace' : 'merge');
+  const [picksByMode, setPicksByMode] = useState<Partial<Record<ImportMode, Picks>>>({});
+  const picks = picksByMode[mode];
   const plan = useMemo(
     () => planImport(phone, incoming, mode, picks),
     [phone, incoming, mode, picks],
@@ -62,7 +62,7 @@ export function Preview({
   function pickOtherSide(id: string) {
     const ids = new Set(picks?.ids);
     if (!ids.delete(id)) ids.add(id);
-    setChoice({ mode, picks: { ids, at: now() } });
+    setPicksByMode({ ...picksByMode, [mode]: { ids, at: now() } });
   }
 
   const header = (
@@ -79,7 +79,7 @@ export function Preview({
               values={IMPORT_MODES}
               labels={importing.modes}
               selected={mode}
-              onSelect={(chosen) => setChoice({ mode: chosen })}
+              onSelect={setMode}
             />
           )}
           <Text>{isUndo ? importing.goBackHint : importing.modeHints[mode]}</Text>
@@ -102,7 +102,9 @@ export function Preview({
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={(row) => row.type}
-        renderItem={({ item: row }) => <PreviewLine row={row} onPickOtherSide={pickOtherSide} />}
+        renderItem={({ item: row }) => (
+          <PreviewLine row={row} mode={mode} onPickOtherSide={pickOtherSide} />
+        )}
         ListHeaderComponent={header}
       />
       <Footer>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import type { ImportMode } from '../../domain/transfer/planImport';
 import { dotted } from '../../text/facts';
 import { grouped, yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
@@ -12,10 +13,11 @@ import type { PreviewRow } from './previewRows';
 
 interface Props {
   row: PreviewRow;
+  mode: ImportMode;
   onPickOtherSide: (id: string) => void;
 }
 
-export function PreviewLine({ row, onPickOtherSide }: Props) {
+export function PreviewLine({ row, mode, onPickOtherSide }: Props) {
   const { importing, common } = useText();
   const wording = useWording();
   const amount = (value: number | null) => (value === null ? importing.empty : yen(value));
@@ -31,6 +33,7 @@ export function PreviewLine({ row, onPickOtherSide }: Props) {
       return (
         <DifferenceCard
           difference={row.difference}
+          mode={mode}
           onPickOtherSide={() => onPickOtherSide(row.difference.own.id)}
         />
       );

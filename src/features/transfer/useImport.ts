@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { isTooLong } from '../../domain/lists/limits';
-import type { Rejection } from '../../domain/transfer/parseExport';
 import {
   updatedCount,
   type ImportMode,
@@ -38,12 +37,12 @@ export function useImport(task: Task) {
   const importFile = useImportFile(kindIds, task);
   const [previewed, setPreviewed] = useState<Previewed | null>(null);
   const [result, setResult] = useState<{ plan: ImportPlan; copy: UndoCopy } | null>(null);
-  const [lastText, setLastText] = useState('');
-
-  const rejection = (reason: Rejection) => `${importing.notAnExport}\n${importing.causes[reason]}`;
+  // A text that is no export at all may well be a list that the user keeps.
+  const [possibleList, setPossibleList] = useState<string | null>(null);
 
   const preview = (read: () => Promise<PendingImport | null>, isUndo = false) =>
     task.run(importing.readFailed, async () => {
+      setPossibleList(null);
       await nextFrame();
       const pending = await read();
       if (pending === null) return;
@@ -52,10 +51,14 @@ export function useImport(task: Task) {
     });
 
   function readText(text: string): PendingImport | null {
-    setLastText(text);
+    if (text.trim() === '') {
+      task.fail(importing.emptyClipboard);
+      return null;
+    }
     const pending = readImport({ text, backup: null }, kindIds, currentYear);
     if (pending.ok) return pending;
-    task.fail(text.trim() === '' ? importing.emptyClipboard : rejection(pending.reason));
+    task.fail(`${importing.notAnExport}\n${importing.causes[pending.reason]}`);
+    if (pending.reason === 'not-an-export' && !isTooLong(text)) setPossibleList(text);
     return null;
   }
 
@@ -83,9 +86,7 @@ export function useImport(task: Task) {
   return {
     previewed,
     result,
-    /** A text that is no export at all may well be a list that the user keeps. */
-    possibleList:
-      task.failure === rejection('not-an-export') && !isTooLong(lastText) ? lastText : null,
+    possibleList,
     paste: () => preview(async () => readText(await clipboard.read())),
     checkText: (typed: string) => preview(async () => readText(typed)),
     openFile: () => preview(importFile.pickAndRead),

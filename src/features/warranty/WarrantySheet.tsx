@@ -35,6 +35,8 @@ export function WarrantySheet({ end: startingEnd, onDone, onClose }: Props) {
   const end =
     purchaseDay !== null && years !== null ? warrantyEndAfter(purchaseDay, years) : pickedEnd;
 
+  const lacksPurchaseDay = years !== null && purchaseDay === null;
+
   function pickEnd(day: Day) {
     setPickedEnd(day);
     setYears(null);
@@ -51,7 +53,10 @@ export function WarrantySheet({ end: startingEnd, onDone, onClose }: Props) {
       <Page>
         <Card>
           <DayField label={warranty.purchaseDay} day={purchaseDay} onChange={setPurchaseDay} />
-          <Field label={warranty.length}>
+          <Field
+            label={warranty.length}
+            error={lacksPurchaseDay ? warranty.needsPurchaseDay : null}
+          >
             <View style={layout.wrap}>
               {WARRANTY_LENGTHS.map((length) => (
                 <Chip
@@ -77,7 +82,11 @@ export function WarrantySheet({ end: startingEnd, onDone, onClose }: Props) {
       </Page>
       <Footer>
         <Notice message={task.failure} />
-        <Button label={common.done} disabled={end === null} onPress={() => finish(end)} />
+        <Button
+          label={common.done}
+          disabled={end === null || lacksPurchaseDay}
+          onPress={() => finish(end)}
+        />
       </Footer>
     </Sheet>
   );

@@ -54,7 +54,7 @@ export const en = {
     },
     sharesKind: 'You already have one of this kind',
     budget: (amount: string) => `Budget ${amount}`,
-    correct: 'Correct',
+    correct: 'Edit this line',
     unansweredTitle: (count: number) => `${counted(count, 'line')} without a kind or an age`,
     unansweredMessage: 'Such lines are not added.',
     addTheRest: 'Add the rest',

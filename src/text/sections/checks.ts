@@ -52,7 +52,7 @@ export const ja: typeof en = {
     },
     replaceByAge: '古くなると火災を感知しなくなることがあります。10年を目安に交換してください。',
     foundASign: '症状がある',
-    noneToday: '今日はなかった',
+    noneToday: '今日は症状なし',
     goneToday: '再点検して症状なし',
     recorded: '点検を記録しました',
     flagged: '症状あり：使用を中止してください',

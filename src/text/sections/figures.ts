@@ -54,7 +54,7 @@ export const en = {
     noFigureInvitation: 'No published figure – enter the years from your manual',
     countedFrom: { purchase: 'From purchase', manufacture: 'From manufacture' },
     outlived: (elapsed: number, total: number) =>
-      `${counted(elapsed, 'year')}; the figure is ${total}`,
+      `${counted(elapsed, 'year')} so far; the figure is ${total}`,
     makerMayHaveOne: 'The maker may have one that the app lacks.',
   },
 };

@@ -98,7 +98,7 @@ export const en = {
     tooLong: tooLongEn,
     badYen: BAD_YEN_EN,
     keepRefrigerantRecords:
-      'The fluorocarbon law (フロン排出抑制法) has check records kept for three years after disposal. Print them first, or use “Replaced it”, which keeps them.',
+      'The fluorocarbon law (フロン排出抑制法) requires you to keep check records for three years after disposal. Print them first, or use “Replaced it”, which keeps them.',
   },
 
   picture: {
@@ -230,6 +230,6 @@ export const ja: typeof en = {
     retake: '撮り直す',
     confirm: '確定',
     takeUseYears: (count) => `ラベルの標準使用期間（${count}年）を買い替えの目安にする`,
-    saveAndNext: '保存して次を読む',
+    saveAndNext: '保存して次のラベルへ',
   },
 };

@@ -80,12 +80,19 @@ export const en = {
     sides: { own: 'This phone', theirs: 'The export' },
     wins: 'kept',
     empty: 'none',
+    yes: 'yes',
+    changes: {
+      added: 'Added',
+      removed: 'Removed',
+      corrected: 'Changed',
+      madeMain: 'Becomes the main photo',
+    },
     goBackHint:
       'Makes this phone as it was before that import. What you changed since is undone too.',
     copiesTitle: 'Before your imports',
     copiesHint: 'The app keeps a copy from before each of your last three imports, for 30 days.',
     goBackTo: (moment: string) => `Go back to ${moment}`,
-    setAsideHint: 'Damaged data that was set aside is also still on this phone.',
+    setAsideHint: 'Damaged data that was set aside is here too. Its photos may exist nowhere else.',
     deleteCopies: 'Delete these copies',
     deleteCopiesTitle: 'Delete these copies?',
   },
@@ -118,7 +125,7 @@ export const ja: typeof en = {
     summary: (itemCount, missing) =>
       missing === 0
         ? `持ちもの${ken(itemCount)}`
-        : `持ちもの${ken(itemCount)}（写真${grouped(missing)}枚は引き継がれません）`,
+        : `持ちもの${ken(itemCount)}（${ken(missing)}は写真が引き継がれません）`,
     photosHint: '写真はバックアップファイルでのみ引き継げます。',
     nothingUsable: '取り込める持ちものがありません。',
     skipped: (count) => `取り込めないもの ${ken(count)}`,
@@ -156,11 +163,19 @@ export const ja: typeof en = {
     sides: { own: 'この端末', theirs: '取り込むデータ' },
     wins: 'こちらを残す',
     empty: 'なし',
+    yes: 'あり',
+    changes: {
+      added: '追加',
+      removed: '削除',
+      corrected: '変更',
+      madeMain: '一覧の写真になるもの',
+    },
     goBackHint: '取り込む前の状態に戻します。その後に変更した内容も元に戻ります。',
     copiesTitle: '取り込む前の控え',
     copiesHint: '直近3回の取り込みについて、その前の状態を30日間保存しています。',
     goBackTo: (moment) => `${moment}の状態に戻す`,
-    setAsideHint: '壊れていたデータも、別の場所に残してあります。',
+    setAsideHint:
+      '壊れていたデータも残してあります。ここにしかない写真が含まれている場合があります。',
     deleteCopies: '控えを削除',
     deleteCopiesTitle: '控えを削除しますか？',
   },

@@ -27,6 +27,7 @@ export const en = {
     spread: 'spread over ten years',
     noAmount: 'No amount yet',
     withoutAmount: (count: number) => `${counted(count, 'item')} with no amount`,
+    atLeast: (amount: string) => `${amount}+`,
     nothingDue: 'Nothing due',
     planned: 'planned',
     again: 'again',
@@ -45,7 +46,7 @@ export const en = {
     whatIfHint: (place: string) => `Each year shows what you would then set aside (${place}).`,
     whatIfNeedsAmount:
       'This item has no amount yet, so its year does not change what you set aside.',
-    asPlanned: 'Planned now',
+    asPlanned: 'Your current plan',
     typicalYear: 'Typical replacement',
     partsEnd: (end: string) => `Parts end ${end}`,
     laterYears: 'Later years',
@@ -78,9 +79,10 @@ export const ja: typeof en = {
     spread: '10年でならして計算',
     noAmount: '金額未入力',
     withoutAmount: (count) => `金額が未入力 ${ken(count)}`,
+    atLeast: (amount) => `${amount}以上`,
     nothingDue: '該当なし',
     planned: '予定',
-    again: '再び',
+    again: '2回目以降',
     asPricePaid: (amount) => `${amount}（購入価格）`,
     next: {
       planned: (year) => `${year}年に買い替え予定`,

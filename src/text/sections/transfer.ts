@@ -22,7 +22,7 @@ export const en = {
       "Couldn't copy. The text may be too long for the clipboard, so use the backup file.",
     lastShared: (day: string) => `Shared on ${day}`,
     subfolderHint:
-      'Android refuses Downloads and the top folder. Choose or make a folder inside one.',
+      'You cannot save directly in Downloads or the top folder. Choose or make a folder inside one.',
     spreadsheetTitle: 'Spreadsheet',
     spreadsheetHint: 'One row an item, without records or photos.',
     asCsv: 'As CSV',
@@ -46,8 +46,8 @@ export const ja: typeof en = {
       'すべての持ちものと写真を1つのZIPファイルにまとめます。この端末以外の場所に保管してください。',
     lastSaved: (day) => `前回の保存：${day}`,
     neverSaved: 'まだ保存していません',
-    saveFile: { zip: 'バックアップを保存', xlsx: 'Excelで保存', csv: 'CSVを保存' },
-    shareFile: { zip: 'バックアップを送る', xlsx: 'Excelで送る', csv: 'CSVを送る' },
+    saveFile: { zip: 'バックアップを保存', xlsx: 'Excelファイルを保存', csv: 'CSVを保存' },
+    shareFile: { zip: 'バックアップを送る', xlsx: 'Excelファイルを送る', csv: 'CSVを送る' },
     fileSaved: {
       zip: 'バックアップを保存しました',
       xlsx: 'Excelファイルを保存しました',

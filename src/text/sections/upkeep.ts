@@ -10,6 +10,7 @@ export const en = {
     purchaseDay: 'Purchase day',
     length: 'Length of the warranty',
     hint: 'Worked out from the two above, or picked directly.',
+    needsPurchaseDay: 'Choose the purchase day as well.',
     clear: 'Clear the warranty',
   },
 
@@ -50,7 +51,7 @@ export const en = {
     question: 'Repair or replace?',
     quote: 'Repair quote (yen)',
     newOneCosts: 'What a new one costs (yen)',
-    needsAmount: 'Enter what a new one costs, to hold the quote against it.',
+    needsAmount: 'Enter what a new one costs, to compare it with the quote.',
     newOne: (amount: string) => `a new one at ${amount}`,
     pricePaid: (amount: string) => `the ${amount} that you once paid`,
     paysForItself: 'This repair pays for itself if it gives you',
@@ -72,6 +73,7 @@ export const ja: typeof en = {
     purchaseDay: '購入日',
     length: '保証期間',
     hint: '上の2つから計算します。直接選ぶこともできます。',
+    needsPurchaseDay: '購入日も選んでください。',
     clear: '保証の終了日を消す',
   },
 
