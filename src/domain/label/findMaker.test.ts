@@ -38,6 +38,7 @@ test.each([
     ['AC100V', 'Android is a trademark of Google LLC'],
     null,
   ],
+  ['a garbled name is not the shorter one inside it', ['株式会社富士通ゼマネラル'], null],
 ])('%s', (_, lines, makerId) => {
   expect(makerOn(lines)).toBe(makerId);
 });

@@ -51,14 +51,15 @@ export function logosOn(line: string, names: readonly MakerName[]): string[] {
 export function makersOn(line: string, names: readonly MakerName[]): string[] {
   const makerIds: string[] = [];
   let unclaimed = comparable(line);
-  for (const { makerId, text } of names) {
-    const start = unclaimed.indexOf(text);
+  for (const name of names) {
+    const start = unclaimed.indexOf(name.text);
     if (start < 0) continue;
 
     const before = unclaimed.slice(0, start);
-    const after = unclaimed.slice(start + text.length);
-    if (isPartOfAnotherWord(before, text, after)) continue;
-    makerIds.push(makerId);
+    const after = unclaimed.slice(start + name.text.length);
+    if (isPartOfAnotherWord(before, name.text, after)) continue;
+    if (startsAnotherMaker(name, after, names)) continue;
+    makerIds.push(name.makerId);
     unclaimed = `${before} ${after}`;
   }
   return makerIds;
@@ -69,6 +70,13 @@ function comparable(text: string): string {
     .normalize('NFKC')
     .toUpperCase()
     .replace(/./g, (letter) => LOOK_ALIKES[letter] ?? letter);
+}
+
+/** 富士通ゼマネラル is a garbled 富士通ゼネラル, and not 富士通. */
+function startsAnotherMaker(name: MakerName, after: string, names: readonly MakerName[]): boolean {
+  const nextLetter = after.charAt(0).trim();
+  const others = names.filter(({ makerId }) => makerId !== name.makerId);
+  return nextLetter !== '' && others.some(({ text }) => text.startsWith(name.text + nextLetter));
 }
 
 function isPartOfAnotherWord(before: string, name: string, after: string): boolean {
