@@ -29,6 +29,7 @@ const STRAY_CODE = anyOfIgnoringCase(
   /^[AD]C[\dOSLIB.]+V/, // a misread voltage: DC1SV
   /^[AD]C-?(?:IN|OUT)/, // a power socket: DC-IN12V
   /50[/-]60/, // a misread frequency: 50/60H2
+  /^(?:LR(?:03|14|20|4[14])|CR(?:1[26]|2[04])\d\d)(?:X\d)?$/, // a dry or coin cell: LR20, CR2032
   /\./, // a version or a measure: 2.4FH1
 );
 
@@ -48,6 +49,8 @@ const HYPHENS_SET_APART = [
   /(?<=[A-Z\d]) -(?=\w)/g, // RC -10ZPK
   /(?<=\b[A-Z]{1,4}) - (?=\w)/g, // RC - 10ZPK, but not AB-123 - 100V
 ];
+// DBR-W 1009, but not a socket and its rating: USB-C 100W
+const SPACE_BEFORE_THE_DIGITS = /(?<=\b[A-Z]{1,3}-[A-Z]{1,3}) (?=\d{3})(?!\d+ ?(?:[VW]|mA)\b)/g;
 
 export function codesIn(text: string): string[] {
   return text.match(CODE) ?? [];
@@ -90,6 +93,7 @@ export function looksMisread(code: string, lines: readonly string[]): boolean {
   return endsInStrayBracket || MISREADINGS.some((sign) => sign.test(code));
 }
 
-export function closeUpHyphens(line: string): string {
-  return HYPHENS_SET_APART.reduce((text, hyphen) => text.replace(hyphen, '-'), line);
+export function closeUpCodes(line: string): string {
+  const hyphenated = HYPHENS_SET_APART.reduce((text, hyphen) => text.replace(hyphen, '-'), line);
+  return hyphenated.replace(SPACE_BEFORE_THE_DIGITS, '');
 }

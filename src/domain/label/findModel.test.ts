@@ -83,6 +83,15 @@ test.each([
   ['a circled number is no part of the code', ['①扇風機', '②AB-123', '③AC100V'], 'AB-123'],
   ['a ring read as O is no part of the code', ['〇扇風機', 'OAB-123', '〇AC100V'], 'AB-123'],
   ['an O outside a list of rings stays', ['OIL', 'OTQ-4704', 'OUTPUT 50Hz'], 'OTQ-4704'],
+  ['a dry cell’s size is no model', ['N3WQ6RWTS', '単1形 LR20×2', '10.5kW'], 'N3WQ6RWTS'],
+  [
+    'a code of Osaka Gas’s needs no letters',
+    ['140-5862', '10.5kW', '大阪ガス株式会社'],
+    '140-5862',
+  ],
+  ['on another’s plate, such a code is none', ['140-5862', '10.5kW', '東京ガス株式会社'], null],
+  ['a space before a code’s digits is closed up', ['型番 DBR-W 1009'], 'DBR-W1009'],
+  ['a space before a rating is not', ['PD-IN 100W', 'DC20V'], null],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
 });

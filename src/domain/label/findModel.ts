@@ -1,7 +1,7 @@
 import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 import { isCordless, withoutAccessories } from './accessories';
 import {
-  closeUpHyphens,
+  closeUpCodes,
   codesIn,
   couldBeModel,
   hasModelShape,
@@ -25,6 +25,7 @@ import { withoutStandards } from './standards';
 const OTHER_KEYWORD = anyOfIgnoringCase(OTHER_CODE_KEYWORD, RATING_KEYWORD);
 const END_OF_PRODUCT_NAME = /[機器具庫]|クリーナー?|ユニット|本体|品名/;
 const MAIN_UNIT = /本体[ :)>〉]*$/;
+const OSAKA_GAS_CODE = /(?<![\w-])[12]\d\d-\d{4}$/; // 140-5862
 
 const STEM = /^[A-Z]+-[A-Z]*\d{3,}$/; // GT-2060
 const LETTERS_SET_APART = /^(?: [A-Z]{2,5}(?:-[A-Z\d]{1,2})?){1,3}$/; // SAWX BL, SAWX-2 BL
@@ -32,7 +33,7 @@ const ORDINARY_WORD = /\b(?:MADE|JAPAN|CHINA|[AD]C|PSE|JIS|LED|NO|LOT|TYPE|WHITE
 
 /** The rules, the surest first. */
 export function findModel(label: Label, names: readonly MakerName[]): string | null {
-  const lines = withoutAccessories(label.lines.map(closeUpHyphens));
+  const lines = withoutAccessories(label.lines.map(closeUpCodes));
   // Only a keyword right beside it makes a model of something like USB-3 or RS-232C.
   const plainLines = lines.map(withoutStandards);
   const code =
@@ -83,7 +84,19 @@ function withoutKeyword(lines: readonly string[]): string | null {
   const codes = unclaimed.flatMap(codesIn).filter(hasModelShape);
   const hyphenated = codes.filter((code) => code.includes('-'));
   const [named] = unclaimed.flatMap(codeAfterProductName);
-  return onlyOne(calledAType) ?? named ?? onlyOne(hyphenated) ?? onlyOne(codes);
+  return (
+    onlyOne(calledAType) ??
+    named ??
+    onlyOne(hyphenated) ??
+    onlyOne(codes) ??
+    onlyOne(osakaGasCodes(unclaimed))
+  );
+}
+
+/** Osaka Gas's codes need have no letters. On another's plate, they would be postal codes. */
+function osakaGasCodes(lines: readonly string[]): string[] {
+  if (!lines.some((line) => line.includes('大阪ガス'))) return [];
+  return lines.flatMap((line) => line.match(OSAKA_GAS_CODE) ?? []);
 }
 
 function unclaimedParts(lines: readonly string[]): string[] {
