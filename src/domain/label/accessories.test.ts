@@ -66,6 +66,8 @@ test.each([
     'AB-123',
   ],
   ['a misread battery is still a battery', ['パッテリー 型番 BT-5660'], null],
+  ['a consumable’s code is passed over', ['X515JA', 'AC100V', '対応インク PRL-367'], 'X515JA'],
+  ['an inkjet printer is no ink', ['インクジェットプリンター 型番 AB-123'], 'AB-123'],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
 });
