@@ -9,7 +9,7 @@ import {
   USE_YEARS_KEYWORD,
 } from './keywords';
 import { textBefore, textsAfter } from './patterns';
-import { isSentence, withTimeHeadings } from './tables';
+import { cellUnder, isSentence, withTimeHeadings } from './tables';
 
 const PLAINLY_A_DATE = anyOfIgnoringCase(
   /^\d{4}年(?:\d\d?月?)?(?:\d\d?日)?$/, // 2019年, 2019年4月
@@ -47,7 +47,9 @@ export function datesInCells(lines: readonly string[]): string[] {
 
   if (promisesADate) {
     const shortYears = mentions(ABOUT_A_PERIOD) ? [] : cellsThatAre(YEAR_OR_PERIOD, rows);
-    return [...plainDates(rows), ...bareDates(rows), ...shortYears];
+    const dates = [...plainDates(rows), ...bareDates(rows), ...shortYears];
+    const ownCell = cellUnder(MADE_DATE_KEYWORD, lines);
+    return dates.includes(ownCell) ? [ownCell] : dates;
   }
   // Its years are those of an edition and of a target.
   if (mentions(ENERGY_LABEL)) return [];

@@ -19,6 +19,7 @@ test.each([
   '形名 AW-7D2 年 式 2019',
   'Mfg Date: 04/2019',
   'Mfd. April 2019',
+  'MADE IN JAPAN 2019',
 ])('a date after a keyword is read: %s', (line) => {
   expect(yearsOn([line])).toEqual([2019]);
 });
@@ -97,6 +98,12 @@ test.each([
   ['an energy label’s garbled year is none', ['省エネ性能', '年間消費電力量', 'ARF 2021年'], []],
   ['every candidate is given', ['製造 2020年 製造 2019年'], [2019, 2020]],
   ['years before 1980 or still to come are dropped', ['1979年製', '2028年製'], []],
+  ['the cell after the keyword outranks watts', ['製造年', '2019', '消費電力(W)', '1990'], [2019]],
+  [
+    'a column of keywords tells a year from watts',
+    ['消費電力(W)', '製造年', '1990', '2019'],
+    [2019],
+  ],
 ])('%s', (_, lines, years) => {
   expect(yearsOn(lines)).toEqual(years);
 });

@@ -26,6 +26,7 @@ export const MADE_DATE_KEYWORD = anyOfIgnoringCase(
   /(?<!\d)年[式製]/, // 年式 2019. After a number these are a suffix.
   /\b(?:mfg|mfd|manufacture|manufacturing|production)\b\.?(?: ?(?:date|year|in|on)\b)?/,
   /\bmanufactured\b(?! by| under)(?: (?:date|year|in|on)\b)?/,
+  /\bmade in [a-z]+(?= \d{4}\b)/, // MADE IN JAPAN 2019
   /(?:^|\()(?:date|year)\b(?! of)/, // Year 2019, but not Date of purchase
 );
 

@@ -3,13 +3,21 @@ import { leadingYear } from './dates';
 import {
   MADE_DATE_KEYWORD,
   MODEL_KEYWORD,
+  OTHER_CODE_KEYWORD,
   OTHER_DATE_KEYWORD,
+  RATING_KEYWORD,
   USE_YEARS_KEYWORD,
 } from './keywords';
 import { hasDigit } from './patterns';
 
 const FIELD_KEYWORD = anyOfIgnoringCase(MODEL_KEYWORD, MADE_DATE_KEYWORD, USE_YEARS_KEYWORD);
 const TIME_KEYWORD = anyOfIgnoringCase(MADE_DATE_KEYWORD, OTHER_DATE_KEYWORD, USE_YEARS_KEYWORD);
+const ANY_KEYWORD = anyOfIgnoringCase(
+  MODEL_KEYWORD,
+  TIME_KEYWORD,
+  OTHER_CODE_KEYWORD,
+  RATING_KEYWORD,
+);
 const PERIOD = /^\d\d?年(?!製)/; // 7年
 
 /** A warning or a request may use a plate's keywords, but gives them no values. */
@@ -37,6 +45,21 @@ function isHeaderOf(row: string, below: string): boolean {
   const columnsMatch = values.length > 1 && values.length === row.split(' ').length;
   const holdsValues = hasDigit(values[0] ?? '') && !FIELD_KEYWORD.test(below);
   return columnsMatch && holdsValues && isHeading(FIELD_KEYWORD, row);
+}
+
+/** In a table read a cell a line, each value comes as many lines later as there are headings. */
+export function cellUnder(keyword: RegExp, lines: readonly string[]): string {
+  let headings: string[] = [];
+  for (const [index, line] of lines.entries()) {
+    if (hasDigit(line)) {
+      const column = headings.findIndex((heading) => isHeading(keyword, heading));
+      if (column >= 0) return lines[index + column] ?? '';
+      headings = [];
+    } else if (headings.length > 0 || isHeading(ANY_KEYWORD, line)) {
+      headings.push(line);
+    }
+  }
+  return '';
 }
 
 /**
