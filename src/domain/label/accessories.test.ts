@@ -31,7 +31,12 @@ test.each([
     ['AB-123', 'ACアダプター', '型番', 'AD-566'],
     'AB-123',
   ],
-  ['a row shared with an accessory gives none', ['名称 充電台 本体', '型番 CH-100 AB-123'], null],
+  [
+    'a table of parts gives the code under 本体',
+    ['名称 充電台 本体', '型番 CH-100 AB-123'],
+    'AB-123',
+  ],
+  ['a table of parts that lost a heading gives none', ['名称 充電台', '型番 CH-100 AB-123'], null],
   ['a recycling mark is no heading', ['Li-ion', '型番 AB-123'], 'AB-123'],
   ['a row with its value is no heading', ['電池 リチウムイオン電池', '型番 AB-123'], 'AB-123'],
   ['a list of contents is no heading', ['同梱品:リモコン', '型番 AB-123'], 'AB-123'],
@@ -68,6 +73,12 @@ test.each([
   ['a misread battery is still a battery', ['パッテリー 型番 BT-5660'], null],
   ['a consumable’s code is passed over', ['X515JA', 'AC100V', '対応インク PRL-367'], 'X515JA'],
   ['an inkjet printer is no ink', ['インクジェットプリンター 型番 AB-123'], 'AB-123'],
+  [
+    'any cordless product’s name makes a headline',
+    ['EW-DP54 充電式電動歯ブラシ', '洗浄器 型番 CH-100'],
+    'EW-DP54',
+  ],
+  ['a dock is a charger', ['充電ドック 型番 CH-100'], null],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
 });

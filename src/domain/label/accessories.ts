@@ -9,7 +9,7 @@ type Owner = 'product' | 'accessory' | undefined;
 const ACCESSORY = anyOfIgnoringCase(
   // Not where the word describes the product itself, as in 紙パック式掃除機 or リモコン付.
   /(?:[バパハ][ッツ]テリー?|電池|リモコン|フィルター?|紙パック|ランプ)(?![ー式付扇]|内蔵|搭載|使用|自動)/,
-  /充電(?:[器台]|スタンド|ステーション|ケーブル)|チャージャー?|クレードル/, // chargers
+  /充電(?:[器台]|スタンド|ステーション|ドック|ケーブル)|チャージャー?|クレードル|ホームベース/, // chargers
   /(?:ACアダ|アダ[プブ])[プブフター]*|電源ユニット/, // adapters, also misread
   /インク(?!ジ)|トナー|カートリッジ|替え?(?:刃|ブラシ)|消耗品/, // consumables, but not インクジェット
   /^専用|組み?合わ?せ|別売|付属|交換用|適合|適用|圧縮機/, // whatever goes with the product, or in it

@@ -24,6 +24,7 @@ import { withoutStandards } from './standards';
 
 const OTHER_KEYWORD = anyOfIgnoringCase(OTHER_CODE_KEYWORD, RATING_KEYWORD);
 const END_OF_PRODUCT_NAME = /[機器具庫]|クリーナー?|ユニット|本体|品名/;
+const CORDLESS_PRODUCT = /充電式|コードレス/; // 充電式電動歯ブラシ
 const MAIN_UNIT = /本体[ :)>〉]*$/;
 const OSAKA_GAS_CODE = /(?<![\w-])[12]\d\d-\d{4}$/; // 140-5862
 
@@ -50,8 +51,12 @@ export function findModel(label: Label, names: readonly MakerName[]): string | n
 /** Below 充電式掃除機 ZB3114AK, the keywords are a battery's and a charger's, however garbled. */
 function inHeadline(lines: readonly string[]): string | null {
   const firstKeyword = lines.findIndex((line) => MODEL_KEYWORD.test(line));
-  const above = lines.slice(0, Math.max(0, firstKeyword));
-  return unclaimedParts(above).flatMap(codeAfterProductName)[0] ?? null;
+  if (firstKeyword < 0) return null;
+
+  const above = unclaimedParts(lines.slice(0, firstKeyword));
+  const [named] = above.flatMap(codeAfterProductName);
+  const headlines = above.filter((line) => CORDLESS_PRODUCT.test(line));
+  return named ?? onlyOne(headlines.flatMap(codesIn).filter(hasModelShape));
 }
 
 /** The lines from 本体型番 or a heading 本体 on. Whatever stands above belongs to something else. */

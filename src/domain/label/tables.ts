@@ -18,6 +18,7 @@ const ANY_KEYWORD = anyOfIgnoringCase(
   OTHER_CODE_KEYWORD,
   RATING_KEYWORD,
 );
+const MAIN_UNIT_COLUMN = / 本体(?: |$)/; // 名称 充電台 本体 バッテリー
 const PERIOD = /^\d\d?年(?!製)/; // 7年
 
 /** A warning or a request may use a plate's keywords, but gives them no values. */
@@ -44,7 +45,9 @@ function isHeaderOf(row: string, below: string): boolean {
   const values = below.split(' ');
   const columnsMatch = values.length > 1 && values.length === row.split(' ').length;
   const holdsValues = hasDigit(values[0] ?? '') && !FIELD_KEYWORD.test(below);
-  return columnsMatch && holdsValues && isHeading(FIELD_KEYWORD, row);
+  const namesFields = isHeading(FIELD_KEYWORD, row) && holdsValues;
+  const namesParts = isHeading(MAIN_UNIT_COLUMN, row) && hasDigit(below);
+  return columnsMatch && (namesFields || namesParts);
 }
 
 /** In a table read a cell a line, each value comes as many lines later as there are headings. */
