@@ -47,7 +47,8 @@ const MISREADINGS = [
 const HYPHENS_SET_APART = [
   /(?<=[A-Z\d])- (?=\w)/g, // RC- 10ZPK
   /(?<=[A-Z\d]) -(?=\w)/g, // RC -10ZPK
-  /(?<=\b[A-Z]{1,4}) - (?=\w)/g, // RC - 10ZPK, but not AB-123 - 100V
+  /(?<=\b[A-Z]{1,4}) - (?=\w)/g, // RC - 10ZPK
+  /(?<=(?<![\w./-])(?:\d[A-Z]|\d{3})) - (?=\w)/g, // 4T - C50, 135 - N450, but not AB-123 - 100V
 ];
 // DBR-W 1009, but not a socket and its rating: USB-C 100W
 const SPACE_BEFORE_THE_DIGITS = /(?<=\b[A-Z]{1,3}-[A-Z]{1,3}) (?=\d{3})(?!\d+ ?(?:[VW]|mA)\b)/g;

@@ -92,6 +92,7 @@ test.each([
   ['on another’s plate, such a code is none', ['140-5862', '10.5kW', '東京ガス株式会社'], null],
   ['a space before a code’s digits is closed up', ['型番 DBR-W 1009'], 'DBR-W1009'],
   ['a space before a rating is not', ['PD-IN 100W', 'DC20V'], null],
+  ['a hyphen after a leading digit is closed up', ['形名 4T - C50DN2'], '4T-C50DN2'],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
 });

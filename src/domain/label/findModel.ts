@@ -1,7 +1,6 @@
 import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 import { isCordless, withoutAccessories } from './accessories';
 import {
-  closeUpCodes,
   codesIn,
   couldBeModel,
   hasModelShape,
@@ -34,7 +33,7 @@ const ORDINARY_WORD = /\b(?:MADE|JAPAN|CHINA|[AD]C|PSE|JIS|LED|NO|LOT|TYPE|WHITE
 
 /** The rules, the surest first. */
 export function findModel(label: Label, names: readonly MakerName[]): string | null {
-  const lines = withoutAccessories(label.lines.map(closeUpCodes));
+  const lines = withoutAccessories(label.lines);
   // Only a keyword right beside it makes a model of something like USB-3 or RS-232C.
   const plainLines = lines.map(withoutStandards);
   const code =

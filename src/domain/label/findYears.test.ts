@@ -104,6 +104,7 @@ test.each([
     ['消費電力(W)', '製造年', '1990', '2019'],
     [2019],
   ],
+  ['a spaced model is still one cell', ['形名 暖房(W) 製造年', 'AS - Z40H 2010 2019'], [2019]],
 ])('%s', (_, lines, years) => {
   expect(yearsOn(lines)).toEqual(years);
 });

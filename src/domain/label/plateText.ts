@@ -1,5 +1,6 @@
 import { anyOfIgnoringCase } from '../anyOfIgnoringCase';
 import { foldDashes } from '../item/typedText';
+import { closeUpCodes } from './codes';
 import { isSentence, unfoldHeaderRows } from './tables';
 
 export interface Label {
@@ -60,7 +61,9 @@ export function tidyLines(lines: readonly string[]): string[] {
   const rows = restoreRingBullets(lines.flatMap((line) => line.split('\n')))
     .map((line) => line.replace(/\s+/g, ' ').slice(0, MAX_ROW_LENGTH))
     .flatMap((line) => line.split(BULLET))
-    .map((row) => without(SPACES_WITHIN_A_CELL, foldCharacters(row)))
+    .map(foldCharacters)
+    .map(closeUpCodes)
+    .map((row) => without(SPACES_WITHIN_A_CELL, row))
     .filter((row) => row !== '');
   return unfoldHeaderRows(rows).map((row) => without(SPACES_WITHIN_JAPANESE, row));
 }
