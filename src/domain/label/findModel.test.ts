@@ -12,6 +12,9 @@ test.each([
   '機種名',
   '型式の呼び',
   'モデル名',
+  'モデルNo.',
+  '機種コード',
+  '形式記号',
   '【型名】',
   'Model No.:',
 ])('a code beside %s is the model', (keyword) => {
@@ -93,6 +96,7 @@ test.each([
   ['a space before a code’s digits is closed up', ['型番 DBR-W 1009'], 'DBR-W1009'],
   ['a space before a rating is not', ['PD-IN 100W', 'DC20V'], null],
   ['a hyphen after a leading digit is closed up', ['形名 4T - C50DN2'], '4T-C50DN2'],
+  ['a list’s number is no part of the code', ['1.扇風機', '2.AB-123', '3.AC100V'], 'AB-123'],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
 });

@@ -5,11 +5,11 @@ import { textsAfter } from './patterns';
 export const SALES_KEYWORD = anyOfIgnoringCase(
   /(?<!部)品番号?/, // 品番, 製品番号, but not 部品番号
   /[型形][番名]/,
-  /機種名?/,
-  /モデル(?:名|番号)?/,
+  /機種(?:名|コード)?/,
+  /モデル(?:名|番号|No)?/,
 );
 export const TYPE_KEYWORD = anyOfIgnoringCase(
-  /[型形]式(?:の呼び|番号|名)?/,
+  /[型形]式(?:の呼び|[番記]号|名)?/,
   /\bmodel(?: ?(?:number|name|no\b))?/,
   /\b(?:item|product) ?(?:number|no\b)/,
   /\bM\/N/,

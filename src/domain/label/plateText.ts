@@ -13,11 +13,12 @@ export interface Label {
 const MAX_ROW_LENGTH = 300;
 
 const BULLET = anyOfIgnoringCase(
-  /[●○〇◎■□◆◇▶▷►★☆•※]/,
+  /[●○〇◎■□◆◇▶▷►▲△▼▽★☆•※]/,
   /[①-⑳]/,
   /(?<=\s)[・･](?!\s)/, // 100V ・AB-123, but not 12A・13A
 );
 const LEADING_PUNCTUATION = /^[ ・·*+>:-]+/;
+const LIST_NUMBER = /^\d\.(?=[A-Z])/; // 2.AB-123
 const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕─-╋]/g;
 // BW-X100」 was BW-X100J. As a stray round bracket it stays, and marks the code as misread.
 const J_READ_AS_A_BRACKET = /^([^「]*[A-Z\d])」/;
@@ -84,6 +85,7 @@ function foldCharacters(row: string): string {
     .replace(J_READ_AS_A_BRACKET, '$1)')
     .replace(TABLE_RULES_AND_BRACKETS, ' ')
     .replace(LEADING_PUNCTUATION, '')
+    .replace(LIST_NUMBER, '')
     .replace(/ +/g, ' ')
     .trim();
 }
