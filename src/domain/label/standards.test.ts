@@ -14,6 +14,8 @@ test.each([
   'RJ-45',
   'RS-232C',
   'IEEE1394',
+  'J60950-1',
+  '3G-SDI',
   'WPA2-AES',
   'W52/W53',
   'MPEG-4',

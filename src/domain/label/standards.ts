@@ -8,6 +8,8 @@ const STANDARD = anyOfIgnoringCase(
   /BASE-?[TSLF]|^\d+GBE$|^CAT-?\d[AE]?$/, // wired networks: 100BASE-TX, 10GBE, CAT5E
   /^RJ-?\d\d$|^RS-?(?:232|422|485)[A-C]?$|^PS\/2$/, // plugs: RJ-45, RS-232C
   /^(?:IEEE|IEC|ISO)-?\d/, // IEEE1394, ISO9001
+  /^(?:EN|J)[56]\d{4}\b|^UL(?:94|\d{4})|^STD-[BT]\d/, // safety and radio: J60950-1, UL94V-0, STD-T66
+  /^DIN-?\d+P$|^MINI-?D\d+$|^\d+G-SDI$/, // studio plugs: DIN-8P, MINI-D15, 3G-SDI
   /^WI-?FI|^WPA\d|^W5[236](?:\/|$)/, // wireless networks: WI-FI6, WPA2-AES, W52
   /^(?:MPEG|HDR10|ISDB|DVB-[TSC]\d$)/, // formats: MPEG-4, ISDB-S3
   /^(?:[BC]S)?(?:[248]K)+(?:\/?\d+P)?$|^(?:720|1080|2160)[PI]$/, // pictures: BS4K, 4K120P, 1080P
