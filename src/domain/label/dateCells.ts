@@ -28,6 +28,7 @@ const PERHAPS_A_DATE = anyOfIgnoringCase(
 const YEAR_OR_PERIOD = /^\d\d年(?:\d\d?月)?$/; // 10年
 
 const QUANTITY = /[\d.]+ (?:k?Wh?|VA?|m?Ah?|[mc]m|k?g|m?L|[kM]?Hz|rpm)\b/gi; // 2000 W
+const NAMED_SERIAL = /製造番号 ?\w/; // 製造番号 0012345
 const ABOUT_A_PERIOD = /期間|経年|保証|寿命|耐用|目安/;
 const ENERGY_LABEL = /省エネ|達成率|電気料金/;
 const RANGE_OF_DATES = /[年月] ?[~〜-] ?(?:\d{4}|平成|令和)/; // 2022年4月 〜 2025年3月
@@ -66,11 +67,10 @@ function withoutOtherDates(lines: readonly string[]): string[] {
 
 /** The year stands next to the serial number, whatever became of its keyword. */
 function rowsByTheSerial(rows: readonly string[]): string[] {
-  const namesTheSerial = (index: number) => /製造番号 ?\w/.test(rows[index] ?? '');
-  return rows.filter(
-    (row, index) =>
-      namesTheSerial(index - 1) || namesTheSerial(index + 1) || holdsModelAndSerial(row),
-  );
+  return rows.filter((row, index) => {
+    const nearby = rows.slice(Math.max(0, index - 1), index + 2);
+    return nearby.some((line) => NAMED_SERIAL.test(line)) || holdsModelAndSerial(row);
+  });
 }
 
 /** AB-123 0012345 2019. */

@@ -6,7 +6,6 @@ import { withTimeHeadings } from './tables';
 
 // 7年 or 7年間, but not 19年製, 19年4月, 1年に1回 or 1年保証.
 const PERIOD = /^(\d\d?) ?年(?![製式\dに]|ごと|間?保証(?!期間))/;
-const IS = /^は[、, ]*/; // 設計上の標準使用期間は、7年です
 
 /** The 設計上の標準使用期間: how many years the product was designed to be safe for. */
 export function findUseYears({ lines }: Label): number | null {
@@ -14,9 +13,7 @@ export function findUseYears({ lines }: Label): number | null {
 }
 
 function besideKeyword(lines: readonly string[]): string[] {
-  return lines
-    .flatMap((line) => textsAfter(USE_YEARS_KEYWORD, line))
-    .map((text) => text.replace(IS, ''));
+  return lines.flatMap((line) => textsAfter(USE_YEARS_KEYWORD, line));
 }
 
 /** The cells under the keyword, unless a warranty or the like has a claim to them too. */

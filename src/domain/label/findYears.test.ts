@@ -15,6 +15,7 @@ test.each([
   '製造年(Year) 2019',
   '製造年・製造番号 2019・B3897490',
   '製千年 2019',
+  '製造年は2019年です',
   '製造年 ~2019',
   '形名 AW-7D2 年 式 2019',
   'Mfg Date: 04/2019',
@@ -105,6 +106,8 @@ test.each([
     [2019],
   ],
   ['a spaced model is still one cell', ['形名 暖房(W) 製造年', 'AS - Z40H 2010 2019'], [2019]],
+  ['a bare year in the serial’s own row counts', ['Bis 2019 製造番号 4304652'], [2019]],
+  ['a short serial is no year', ['製造番号 2019'], []],
 ])('%s', (_, lines, years) => {
   expect(yearsOn(lines)).toEqual(years);
 });
