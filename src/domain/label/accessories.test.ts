@@ -79,6 +79,7 @@ test.each([
     'EW-DP54',
   ],
   ['a dock is a charger', ['充電ドック 型番 CH-100'], null],
+  ['a garbled battery pack is still a heading', ['バッテリラバハック', '型番 BT-5660'], null],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
 });

@@ -20,7 +20,8 @@ const ACCESSORY = anyOfIgnoringCase(
 const THE_PRODUCT = /本体|main unit/i;
 const CORDLESS = /充電|コードレス|[バパ]ッテリ|電池|li-?ion|\dmAh|cordless|battery/i;
 const NAMES_A_PRODUCT = /本体|製品|商品|機$|クリーナ|cleaner|vacuum|product/i;
-const REST_OF_A_HEADING = /^(?:パック|pack|[ :()<>〈〉ーニ])*$/i; // ニ is a misread ー
+// What follows バッテリ in 〈バッテリーパック〉, also garbled: バッテリニ, バッテリラバハック
+const REST_OF_A_HEADING = /^[ :()<>〈〉ーニ]*(?:[ァ-ー]{1,4}ック|pack)?[ :()<>〈〉]*$/i;
 
 export const isCordless = (lines: readonly string[]) => lines.some((line) => CORDLESS.test(line));
 

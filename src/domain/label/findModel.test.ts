@@ -97,6 +97,8 @@ test.each([
   ['a space before a rating is not', ['PD-IN 100W', 'DC20V'], null],
   ['a hyphen after a leading digit is closed up', ['形名 4T - C50DN2'], '4T-C50DN2'],
   ['a list’s number is no part of the code', ['1.扇風機', '2.AB-123', '3.AC100V'], 'AB-123'],
+  ['a J read as a square bracket empties the field', ['品番 MC-SB30]'], null],
+  ['a letter that also opens the voltage was a bullet', ['WAB-123', 'WAC100V'], 'AB-123'],
 ])('%s', (_, lines, model) => {
   expect(modelOn(lines)).toBe(model);
 });

@@ -17,11 +17,13 @@ const BULLET = anyOfIgnoringCase(
   /[①-⑳]/,
   /(?<=\s)[・･](?!\s)/, // 100V ・AB-123, but not 12A・13A
 );
-const LEADING_PUNCTUATION = /^[ ・·*+>:-]+/;
+const RING = /^[○〇O]/; // ○扇風機, OAB-123
+const LETTER_BEFORE_VOLTAGE = /^[A-Z]AC[12][0O]{2}V/; // WAC100V, which was ▼AC100V
+const LEADING_PUNCTUATION = /^[ ・·*+>:-]+/; // ・型番, - AB-123
 const LIST_NUMBER = /^\d\.(?=[A-Z])/; // 2.AB-123
 const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕─-╋]/g;
-// BW-X100」 was BW-X100J. As a stray round bracket it stays, and marks the code as misread.
-const J_READ_AS_A_BRACKET = /^([^「]*[A-Z\d])」/;
+// BW-X100」 or BW-X100] was BW-X100J. It stays as a stray round bracket, for looksMisread to see.
+const J_READ_AS_A_BRACKET = /^([^「【[|]*[A-Z\d])[」\]]/;
 const DOTTED_LEADER = /-{3,}/g; // No……AB-123, read as No----AB-123
 const ONE_READ_FOR_A_HYPHEN = /(?<=[A-Z\d])一(?=[A-Z\d])/g; // NR一F507T
 
@@ -59,7 +61,7 @@ const OTHER_PAPERWORK = anyOfIgnoringCase(
 
 /** Evens out what differs between plates and between readings of one plate. */
 export function tidyLines(lines: readonly string[]): string[] {
-  const rows = restoreRingBullets(lines.flatMap((line) => line.split('\n')))
+  const rows = restoreBullets(lines.flatMap((line) => line.split('\n')))
     .map((line) => line.replace(/\s+/g, ' ').slice(0, MAX_ROW_LENGTH))
     .flatMap((line) => line.split(BULLET))
     .map(foldCharacters)
@@ -70,10 +72,15 @@ export function tidyLines(lines: readonly string[]): string[] {
 }
 
 /** In a list of ○s, OAB-123 was ○AB-123. */
-function restoreRingBullets(lines: string[]): string[] {
-  const ringed = lines.filter((line) => /^[○〇O]/.test(line));
+function restoreBullets(lines: string[]): string[] {
+  const letter = letterReadForBullet(lines);
+  return lines.map((line) => (line.charAt(0) === letter ? `○${line.slice(1)}` : line));
+}
+
+function letterReadForBullet(lines: readonly string[]): string | undefined {
+  const ringed = lines.filter((line) => RING.test(line));
   const isRingList = ringed.length >= 3 && ringed.some((line) => !line.startsWith('O'));
-  return isRingList ? lines.map((line) => line.replace(/^O/, '○')) : lines;
+  return isRingList ? 'O' : lines.find((line) => LETTER_BEFORE_VOLTAGE.test(line))?.charAt(0);
 }
 
 function foldCharacters(row: string): string {
