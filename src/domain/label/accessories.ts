@@ -4,6 +4,7 @@ import { endsWithModelKeyword, MODEL_KEYWORD } from './keywords';
 import { hasDigit, textBefore, textsAfter } from './patterns';
 import { isHeading } from './tables';
 
+/** Whose code a line gives, where a heading on another line tells. */
 type Owner = 'product' | 'accessory' | undefined;
 
 const ACCESSORY = anyOfIgnoringCase(
@@ -17,22 +18,25 @@ const ACCESSORY = anyOfIgnoringCase(
   /(?:li-?ion|ni-?mh|power supply)(?= ?(?:pack|unit|model|[型形品]))/, // Li-ion Pack, not the bare mark
   /regulatory|contains/, // approvals of a part
 );
-const THE_PRODUCT = /本体|main unit/i;
-const CORDLESS = /充電|コードレス|[バパ]ッテリ|電池|li-?ion|\dmAh|cordless|battery/i;
-const NAMES_A_PRODUCT = /本体|製品|商品|機$|クリーナ|cleaner|vacuum|product/i;
+const THE_PRODUCT = /本体|main unit/i; // 掃除機本体
+const CORDLESS = /充電|コードレス|[バパ]ッテリ|電池|li-?ion|\dmAh|cordless|battery/i; // 充電式, 2000mAh
+const NAMES_A_PRODUCT = /本体|製品|商品|機$|クリーナ|cleaner|vacuum|product/i; // 掃除機
 // What follows バッテリ in 〈バッテリーパック〉, also garbled: バッテリニ, バッテリラバハック
 const REST_OF_A_HEADING = /^[ :()<>〈〉ーニ]*(?:[ァ-ー]{1,4}ック|pack)?[ :()<>〈〉]*$/i;
+const LISTED_VALUE = /[:、]./; // 同梱品:リモコン
+const ASKED_FOR = /^\)? ?を/; // (品番 CH-100)をお使いください
+const AROUND_A_NAME = /[ ()]|専用|パック|付属$/g; // (専用バッテリーパック付属)
 
 export const isCordless = (lines: readonly string[]) => lines.some((line) => CORDLESS.test(line));
 
 /** The lines without what they say about a battery, a charger or another companion product. */
 export function withoutAccessories(lines: readonly string[]): string[] {
   const owners = ownersInOrder(lines) ?? ownersBySection(lines);
+  const isAboutAnAccessory = (index: number) =>
+    owners[index] === 'accessory' || continuesAList(lines, index) || sharesARow(lines, index);
+
   return lines
-    .filter(
-      (_, index) =>
-        owners[index] !== 'accessory' && !continuesAList(lines, index) && !sharesARow(lines, index),
-    )
+    .filter((_, index) => !isAboutAnAccessory(index))
     .map(withoutCodesBeforeAccessory)
     .map(withoutAccessoryPhrase);
 }
@@ -72,7 +76,7 @@ function headingOf(line: string): Owner {
 /** 専用バッテリー or 充電器型番, but not a row with its value: 電池 リチウムイオン, 同梱品:リモコン. */
 function isAccessoryHeading(line: string): boolean {
   const rest = textsAfter(ACCESSORY, textBefore(MODEL_KEYWORD, line));
-  const hasValue = /[:、]./.test(line) || rest.some((text) => !REST_OF_A_HEADING.test(text));
+  const hasValue = LISTED_VALUE.test(line) || rest.some((text) => !REST_OF_A_HEADING.test(text));
   return isHeading(ACCESSORY, line) && !hasValue;
 }
 
@@ -84,19 +88,19 @@ function givesACode(line: string): boolean {
 
 /** Just below バッテリー 型番 BT-5660, "KER 型番 CH-100" is a charger whose name was garbled. */
 function continuesAList(lines: readonly string[], index: number): boolean {
-  const owner = ownerOfKeyword(lines[index] ?? '');
-  const isUnknown = owner.length >= 2 && !NAMES_A_PRODUCT.test(owner) && !hasDigit(owner);
+  const name = nameBeforeKeyword(lines[index] ?? '');
+  const isUnknown = name.length >= 2 && !NAMES_A_PRODUCT.test(name) && !hasDigit(name);
   const justAbove = lines.slice(Math.max(0, index - 2), index);
   return isUnknown && justAbove.some(givesAnAccessoryCode);
 }
 
-const ownerOfKeyword = (line: string) =>
+const nameBeforeKeyword = (line: string) =>
   MODEL_KEYWORD.test(line) ? textBefore(MODEL_KEYWORD, line).trim() : '';
 
 const givesAnAccessoryCode = (line: string) =>
   textsAfter(ACCESSORY, line).flatMap(codesIn).some(hasModelShape);
 
-/** Under 充電台 本体, the row 型番 CH-100 AB-123 does not start with the product's code. */
+/** Under 名称 充電台, whose 本体 was lost, either code of 型番 CH-100 AB-123 may be the charger's. */
 function sharesARow(lines: readonly string[], index: number): boolean {
   const codes = codesIn(lines[index] ?? '').filter(hasModelShape);
   return codes.length > 1 && isHeading(ACCESSORY, lines[index - 1] ?? '');
@@ -105,15 +109,14 @@ function sharesARow(lines: readonly string[], index: number): boolean {
 /** CH-100(充電器), CH-100 専用充電器, CH-100をお使いください. */
 function withoutCodesBeforeAccessory(line: string): string {
   return withoutCodes(line, (before, _, after) => {
-    const isAskedFor = /^\)? ?を/.test(after);
-    const hasCaption = before === '' || /^ ?\(/.test(after);
-    return isAskedFor || (hasCaption && isAccessoryName(after));
+    const hasCaption = before === '' || after.trimStart().startsWith('(');
+    return ASKED_FOR.test(after) || (hasCaption && isAccessoryName(after));
   });
 }
 
 /** The name and no more: (バッテリー別売) describes the product. */
 function isAccessoryName(text: string): boolean {
-  const name = text.replace(/[ ()]|専用|パック|付属$/g, '');
+  const name = text.replace(AROUND_A_NAME, '');
   return ACCESSORY.exec(name)?.[0] === name;
 }
 

@@ -29,8 +29,8 @@ const YEAR_OR_PERIOD = /^\d\d年(?:\d\d?月)?$/; // 10年
 
 const QUANTITY = /[\d.]+ (?:k?Wh?|VA?|m?Ah?|[mc]m|k?g|m?L|[kM]?Hz|rpm)\b/gi; // 2000 W
 const NAMED_SERIAL = /製造番号 ?\w/; // 製造番号 0012345
-const ABOUT_A_PERIOD = /期間|経年|保証|寿命|耐用|目安/;
-const ENERGY_LABEL = /省エネ|達成率|電気料金/;
+const ABOUT_A_PERIOD = /期間|経年|保証|寿命|耐用|目安/; // 保証期間
+const ENERGY_LABEL = /省エネ|達成率|電気料金/; // 省エネ基準達成率
 const RANGE_OF_DATES = /[年月] ?[~〜-] ?(?:\d{4}|平成|令和)/; // 2022年4月 〜 2025年3月
 const BETWEEN_CELLS = anyOfIgnoringCase(
   /[ :;,・。、()]/,
@@ -52,7 +52,7 @@ export function datesInCells(lines: readonly string[]): string[] {
     const ownCell = cellUnder(MADE_DATE_KEYWORD, lines);
     return dates.includes(ownCell) ? [ownCell] : dates;
   }
-  // Its years are those of an edition and of a target.
+  // An energy label's years are those of an edition and of a target.
   if (mentions(ENERGY_LABEL)) return [];
   const fullYears = bareDates(rowsByTheSerial(rows)).filter((date) => /^\d{4}/.test(date));
   return [...plainDates(rows), ...fullYears];

@@ -22,14 +22,17 @@ import type { Label } from './plateText';
 import { withoutStandards } from './standards';
 
 const OTHER_KEYWORD = anyOfIgnoringCase(OTHER_CODE_KEYWORD, RATING_KEYWORD);
-const END_OF_PRODUCT_NAME = /[機器具庫]|クリーナー?|ユニット|本体|品名/;
+const END_OF_PRODUCT_NAME = /[機器具庫]|クリーナー?|ユニット|本体|品名/; // 掃除機, 室内ユニット
 const CORDLESS_PRODUCT = /充電式|コードレス/; // 充電式電動歯ブラシ
-const MAIN_UNIT = /本体[ :)>〉]*$/;
+const MAIN_UNIT = /本体[ :)>〉]*$/; // 〈本体〉
+const PREFIX_SET_APART = /^[A-Z]{1,3} /; // KJ 43X8000H
+const TYPE_SUFFIX = / ?[型形](?![番名式])/g; // CD-45A2 型, but not 型番
+const SCREEN_SIZE = /^[\d.]+V?$/; // 32V型
 const OSAKA_GAS_CODE = /(?<![\w-])[12]\d\d-\d{4}$/; // 140-5862
 
 const STEM = /^[A-Z]+-[A-Z]*\d{3,}$/; // GT-2060
 const LETTERS_SET_APART = /^(?: [A-Z]{2,5}(?:-[A-Z\d]{1,2})?){1,3}$/; // SAWX BL, SAWX-2 BL
-const ORDINARY_WORD = /\b(?:MADE|JAPAN|CHINA|[AD]C|PSE|JIS|LED|NO|LOT|TYPE|WHITE|BLACK)\b/;
+const ORDINARY_WORD = /\b(?:MADE|JAPAN|CHINA|[AD]C|PSE|JIS|LED|NO|LOT|TYPE|WHITE|BLACK)\b/; // AB-123 MADE IN
 
 /** The rules, the surest first. */
 export function findModel(label: Label, names: readonly MakerName[]): string | null {
@@ -111,7 +114,7 @@ function unclaimedParts(lines: readonly string[]): string[] {
 
 /** 型番 KJ 43X8000H has lost its hyphen, and half a model number is a wrong one. */
 function hasBrokenCode(line: string): boolean {
-  return textsAfter(MODEL_KEYWORD, line).some((text) => /^[A-Z]{1,3} /.test(text));
+  return textsAfter(MODEL_KEYWORD, line).some((text) => PREFIX_SET_APART.test(text));
 }
 
 /** 充電式掃除機 ZB3114AK. Also in small letters, so that no other code replaces a misread one. */
@@ -122,10 +125,9 @@ function codeAfterProductName(line: string): string[] {
 
 /** CD-45A2 型. */
 function codeBeforeTypeSuffix(line: string): string[] {
-  const isScreenSize = (code: string) => /^[\d.]+V?$/.test(code);
-  const closedUp = line.replace(/ ?[型形](?![番名式])/g, '型 ');
+  const closedUp = line.replace(TYPE_SUFFIX, '型 ');
   return codesIn(line).filter(
-    (code) => closedUp.includes(`${code}型 `) && couldBeModel(code) && !isScreenSize(code),
+    (code) => closedUp.includes(`${code}型 `) && couldBeModel(code) && !SCREEN_SIZE.test(code),
   );
 }
 

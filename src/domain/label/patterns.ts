@@ -1,7 +1,7 @@
 const TRANSLATION = /^ ?\([^\d()]{1,12}\)/; // 型番(Model), 製造年(西暦)
 const MISREAD_ARROW = /^ ?[つっうー一]/; // 製造年 つ 2019
 const IS = /^は/; // 製造年は2019年です
-const PUNCTUATION = /^[ :;.,。、・/()<>〈〉《》=#→⇒~-]+/; // 型番:〈AB-123〉, or a table’s rule read as ~
+const PUNCTUATION = /^[ :;.,。、・/()<>〈〉《》=#→⇒~-]+/; // 型番:〈AB-123〉, or a table's rule read as ~
 
 /** What follows each occurrence of the keyword on the line, less what only separates the two. */
 export function textsAfter(keyword: RegExp, line: string): string[] {

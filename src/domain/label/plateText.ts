@@ -21,7 +21,7 @@ const RING = /^[○〇O]/; // ○扇風機, OAB-123
 const LETTER_BEFORE_VOLTAGE = /^[A-Z]AC[12][0O]{2}V/; // WAC100V, which was ▼AC100V
 const LEADING_PUNCTUATION = /^[ ・·*+>:-]+/; // ・型番, - AB-123
 const LIST_NUMBER = /^\d\.(?=[A-Z])/; // 2.AB-123
-const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕─-╋]/g;
+const TABLE_RULES_AND_BRACKETS = /[|_[\]{}【】「」〔〕─-╋]/g; // | 型番 |, 【製造年】
 // BW-X100」 or BW-X100] was BW-X100J. It stays as a stray round bracket, for looksMisread to see.
 const J_READ_AS_A_BRACKET = /^([^「【[|]*[A-Z\d])[」\]]/;
 const DOTTED_LEADER = /-{3,}/g; // No……AB-123, read as No----AB-123
