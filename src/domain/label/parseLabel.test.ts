@@ -10,7 +10,7 @@ describe.each([
   { fileName: 'cases.jsonl', leastRead: 97, mostWrong: 1 },
   { fileName: 'sparse-cases.jsonl', leastRead: 100, mostWrong: 0 },
   { fileName: 'hard-cases.jsonl', leastRead: 95, mostWrong: 3 },
-  { fileName: 'held-out-cases.jsonl', leastRead: 90, mostWrong: 4 },
+  { fileName: 'more-hard-cases.jsonl', leastRead: 90, mostWrong: 4 },
 ])('of $fileName', ({ fileName, leastRead, mostWrong }) => {
   const { cases, plates, unread, wrong } = scoreLabels(labelSet(fileName));
 
