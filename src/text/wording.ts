@@ -1,5 +1,6 @@
 import type { Catalog } from '../catalog/createCatalog';
 import type { Source } from '../catalog/types';
+import type { Day } from '../domain/days';
 import type { Age } from '../domain/item/ages';
 import type { ItemDetails, Photo, RecordDetails } from '../domain/item/item';
 import { ALL_PLACES, NO_PLACE, type PlaceChoice } from '../domain/item/places';
@@ -118,7 +119,12 @@ function barWording(text: Dictionary) {
     });
   }
 
-  return { end, remaining, next, spokenBars };
+  function nextCheck(day: Day | null, today: Day): string {
+    if (day === null) return text.checks.never;
+    return text.checks[day <= today ? 'dueSince' : 'nextOn'](text.dates.day(day));
+  }
+
+  return { end, remaining, next, nextCheck, spokenBars };
 }
 
 function sourceWording(text: Dictionary) {

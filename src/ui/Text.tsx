@@ -18,7 +18,7 @@ export function Heading(props: Props) {
 /** A tab's title. It is already large, so it does not grow with the phone's text size. */
 export function LargeTitle({ children }: { children: string }) {
   return (
-    <Heading variant="figure" allowFontScaling={false}>
+    <Heading variant="figure" allowFontScaling={false} numberOfLines={1}>
       {children}
     </Heading>
   );

@@ -69,6 +69,14 @@ test('an unanswered line is not dropped without a question', async () => {
   expect(outside.questions).toMatchObject([{ title: '1 line without a kind or an age' }]);
 });
 
+test('a line that counts several offers one more', async () => {
+  const phone = await pasteList('テレビ 2台 2016年');
+  await tap('One more');
+  await tap('Add 2 items');
+
+  expect(await phone.storedItems()).toMatchObject([{ kindId: 'tv' }, { kindId: 'tv' }]);
+});
+
 test('a line can be corrected', async () => {
   const phone = await pasteList(NOTE);
   await tap(/^Edit this line, Refrigerator/);

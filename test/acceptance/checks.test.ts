@@ -5,7 +5,7 @@ import { anItem, aRecord, THIS_YEAR, TODAY } from '../builders';
 import type { Phone } from '../phone';
 import { beginEditing, card, goBack, openApp, openItem, restart, spoken, tap, type } from './app';
 
-const dueRows = () => spoken('button', /due for a check$/);
+const dueRows = () => spoken('button', /due for a check/);
 const anOldFan = () => anItem({ kindId: 'ventilation-fan', purchaseYear: 1985 });
 
 async function openChecks(items: Item[], overrides?: Partial<Services>) {
@@ -18,6 +18,19 @@ test('with nothing due, the list has no row for checks', async () => {
   await openApp([anItem()]);
 
   expect(dueRows()).toEqual([]);
+});
+
+test('a found sign is named at the top of the list', async () => {
+  await openApp([anItem({ records: [aRecord({ type: 'sign' })] })]);
+
+  expect(dueRows()).toEqual(['1 due for a check, Stop using 1 item']);
+});
+
+test('a chosen place does not hide that checks are due elsewhere', async () => {
+  await openApp([anItem({ place: 'Home' }), { ...anOldFan(), place: 'Parents' }]);
+  await tap('Home');
+
+  expect(dueRows()).toEqual(['0 due for a check, 1 due at other places']);
 });
 
 describe('an old fan with no bars', () => {
@@ -35,6 +48,14 @@ describe('an old fan with no bars', () => {
     await tap('None today');
 
     expect(await phone.storedItems()).toMatchObject([{ records: [{ type: 'check', day: TODAY }] }]);
+  });
+
+  test('stays on the screen once checked, where that can be undone', async () => {
+    const phone = await openChecks([anOldFan()]);
+    await tap('None today');
+    await tap('Undo');
+
+    expect(await phone.storedItems()).toMatchObject([{ records: [] }]);
   });
 
   test('is led to It broke by "Found a sign", with the word to stop using it', async () => {

@@ -132,6 +132,22 @@ test.each([
   expect(shownTitles()).toEqual(['Refrigerator']);
 });
 
+test.each([
+  ['a time that is cut short', ["UPDATE items SET updatedAt = '2026-04-0'"]],
+  [
+    'neither of its years',
+    [
+      'PRAGMA ignore_check_constraints = ON',
+      'UPDATE items SET purchaseYear = NULL',
+      'PRAGMA ignore_check_constraints = OFF',
+    ],
+  ],
+])('a row with %s is damage', async (_, statements) => {
+  await restartAfter(...statements);
+
+  expect(screen.getByText(DAMAGED)).toBeVisible();
+});
+
 describe('an item of an unknown kind', () => {
   const unknownKind = "UPDATE items SET kindId = 'hoverboard'";
 

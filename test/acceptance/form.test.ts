@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { openDetail } from '../../src/features/navigation';
 import { anItem } from '../builders';
 import {
   beginAdding,
@@ -120,6 +121,20 @@ test('after a change of kind, the old custom years can be cleared', async () => 
   await tap('Save');
 
   expect(await phone.storedItems()).toMatchObject([{ kindId: 'freezer', customUseYears: null }]);
+});
+
+test('a form’s Save leaves alone what changed while it was open', async () => {
+  const item = anItem();
+  const phone = await openApp([item]);
+  await beginEditing('Refrigerator');
+  await type('Name', 'Kitchen');
+  act(() => openDetail(item.id));
+  await tap('Plan a year');
+  await tap('2030');
+  await goBack();
+  await tap('Save');
+
+  expect(await phone.storedItems()).toMatchObject([{ name: 'Kitchen', plannedYear: 2030 }]);
 });
 
 test('saving without a change is no edit', async () => {

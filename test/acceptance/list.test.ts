@@ -68,6 +68,14 @@ test('the list opens with a line on this year', async () => {
   expect(spoken('button', /this year/)).toEqual(['2 to replace this year, ¥370,000']);
 });
 
+test('that line does not pass off items with no date as nothing to do', async () => {
+  await openApp([anItem({ kindId: 'fryer' })]);
+
+  expect(spoken('button', /this year/)).toEqual([
+    'Nothing to replace this year, 1 item with no date yet',
+  ]);
+});
+
 test('search narrows the list', async () => {
   await openApp([anItem({ kindId: 'tv', note: 'Serial 4471' }), anItem()]);
   await type(SEARCH, '４４７１');

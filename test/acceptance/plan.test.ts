@@ -221,6 +221,12 @@ test.each([
   expect(screen.queryAllByText(/How much is it now/)).toHaveLength(count);
 });
 
+test('with no amounts at all, the plan asks for them instead of saying ¥0', async () => {
+  await openPlan([anItem({ kindId: 'fryer' })]);
+
+  expect(screen.getByText(/^Give your items amounts/)).toBeVisible();
+});
+
 test('an empty plan offers Add', async () => {
   await openPlan([]);
 

@@ -24,7 +24,7 @@ async function replaceEverything(items: Item[]) {
 test('Undo brings back the items and photos that Replace removed', async () => {
   const phone = await replaceEverything(ownItems);
   await tap('Undo');
-  await tap('Replace');
+  await tap('Undo');
 
   expect(await phone.storedItems()).toEqual(ownItems);
   expect(phone.photos()).toEqual([photoUri]);
@@ -38,7 +38,7 @@ test.each([
   await restart(phone);
   await goToTransfer();
   await tap('Go back to 15 June 2027 12:00');
-  await tap('Replace');
+  await tap('Undo');
 
   expect(await phone.storedItems()).toEqual(items);
 });

@@ -1,6 +1,6 @@
 import type { Check } from '../../catalog/checks';
 import type { Catalog } from '../../catalog/createCatalog';
-import { monthsAfter, yearOfDay, type Day } from '../days';
+import { monthsAfter, type Day } from '../days';
 import type { Item } from '../item/item';
 import { lastCheckDay } from './signs';
 
@@ -21,8 +21,8 @@ export function isOldEnoughToCheck(item: Item, catalog: Catalog, currentYear: nu
   return ageSinceMade(item, currentYear) >= firstAge;
 }
 
-export function isAgeingCheckDue(item: Item, check: Check, catalog: Catalog, today: Day): boolean {
-  if (!isOldEnoughToCheck(item, catalog, yearOfDay(today))) return false;
+/** For an item that is old enough. */
+export function isDueAgain(item: Item, check: Check, today: Day): boolean {
   // With no signs to look for, as on a smoke alarm, only replacing it helps.
   if (check.signs.length === 0) return true;
 

@@ -1,4 +1,6 @@
 import { anItem, aRecord, catalog, THIS_YEAR, TODAY } from '../../../test/builders';
+import { bundledCatalog } from '../../catalog/bundledCatalog';
+import { createCatalog } from '../../catalog/createCatalog';
 import type { Item, RecordType } from '../item/item';
 import { checksDue } from './checksDue';
 
@@ -21,7 +23,7 @@ test.each([
     { ...aged('smoke-alarm', 10), records: on(TODAY, 'check') },
   ],
 ])('an ageing check is due for %s', (_, details) => {
-  expect(dueFor(details).ageing).toHaveLength(1);
+  expect(dueFor(details).ageing).toMatchObject([{ isDue: true }]);
 });
 
 test.each([
@@ -43,6 +45,17 @@ test('ageing checks stand in the order of their lists, the water heater first', 
   );
 
   expect(checksDue(items, catalog, TODAY).ageing.map(({ item }) => item)).toEqual(items.reverse());
+});
+
+test('a short average use, unlike a guide, does not bring the check forward', () => {
+  const kinds = bundledCatalog.kinds.map((kind) =>
+    kind.id === 'washer' ? { ...kind, avgUseYears: 7 } : kind,
+  );
+
+  expect(
+    checksDue([anItem(aged('washer', 9))], createCatalog({ ...bundledCatalog, kinds }), TODAY)
+      .count,
+  ).toBe(0);
 });
 
 test('a sign stands when a merge brings in a check from earlier that day', () => {

@@ -1,11 +1,11 @@
 import { checks, type Check } from '../../catalog/checks';
 import type { Catalog } from '../../catalog/createCatalog';
-import type { Day } from '../days';
+import { yearOfDay, type Day } from '../days';
 import { groupBy } from '../groupBy';
 import type { Item } from '../item/item';
-import { isAgeingCheckDue } from './ageing';
+import { isDueAgain, isOldEnoughToCheck } from './ageing';
 import { needsRefrigerantChecks, nextRefrigerantCheck } from './refrigerant';
-import { openSign } from './signs';
+import { lastCheckDay, openSign } from './signs';
 
 export interface Machine {
   item: Item;
@@ -17,7 +17,8 @@ export interface Machine {
 export interface ChecksDue {
   /** Items of any age on which a sign was found. They are in neither list below. */
   flagged: Item[];
-  ageing: { item: Item; check: Check }[];
+  /** One that was checked today stays, so that no other slides under the finger. */
+  ageing: { item: Item; check: Check; isDue: boolean }[];
   /** Every machine that needs refrigerant checks, due or not. */
   machines: Machine[];
   count: number;
@@ -33,14 +34,15 @@ export function checksDue(itemsInUse: readonly Item[], catalog: Catalog, today: 
     .flatMap((check) =>
       check.kindIds
         .flatMap((kindId) => byKind.get(kindId) ?? [])
-        .filter((item) => isAgeingCheckDue(item, check, catalog, today))
-        .map((item) => ({ item, check })),
+        .filter((item) => isOldEnoughToCheck(item, catalog, yearOfDay(today)))
+        .map((item) => ({ item, check, isDue: isDueAgain(item, check, today) }))
+        .filter(({ item, isDue }) => isDue || lastCheckDay(item) === today),
     );
   const machines = others.filter(needsRefrigerantChecks).map((item) => {
     const nextDay = nextRefrigerantCheck(item);
     return { item, nextDay, isDue: nextDay === null || nextDay <= today };
   });
 
-  const count = flagged.size + ageing.length + machines.filter(({ isDue }) => isDue).length;
+  const count = flagged.size + [...ageing, ...machines].filter(({ isDue }) => isDue).length;
   return { flagged: [...flagged], ageing, machines, count };
 }

@@ -1,10 +1,16 @@
 import { daysAfter } from '../days';
-import { EARLIEST_YEAR, MAX_BUDGET_YEN, MAX_CUSTOM_YEARS, MIN_CUSTOM_YEARS } from '../item/limits';
+import {
+  EARLIEST_YEAR,
+  MAX_BUDGET_YEN,
+  MAX_CUSTOM_YEARS,
+  MIN_CUSTOM_YEARS,
+  MAX_YEARS_AHEAD,
+} from '../item/limits';
 import { parseYears, parseYen } from '../item/typedNumbers';
 import type { Column } from './columns';
 import { findFigures } from './findFigures';
 import type { ListRow } from './listRow';
-import { MAX_YEARS_AHEAD, readFacts } from './readFacts';
+import { readFacts } from './readFacts';
 import { remarksIn } from './readLine';
 import { MAX_READ_LENGTH } from './recogniseName';
 import { blankOut, normalise } from './spans';

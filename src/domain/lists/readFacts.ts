@@ -1,4 +1,4 @@
-import { EARLIEST_YEAR, MAX_BUDGET_YEN } from '../item/limits';
+import { EARLIEST_YEAR, MAX_BUDGET_YEN, MAX_YEARS_AHEAD } from '../item/limits';
 import { explainFigures, type Fact } from './cues';
 import type { Purpose } from './cueWords';
 import { findFigures } from './findFigures';
@@ -23,11 +23,9 @@ export interface Facts {
   used: Fact[];
 }
 
-export const MAX_YEARS_AHEAD = 50;
-
 const ARROW = /[→⇒➡]|[-=]>/;
 // エアコン3台 and ×2, whose price may be for one or for all. 2台目 is the second one.
-const SEVERAL_UNITS = /(?<!\d)[2-9][台脚個](?!目)|(?<!\d ?)×\s?[2-9](?!\d)/;
+export const SEVERAL_UNITS = /(?<!\d)[2-9][台脚個](?!目)|(?<!\d ?)×\s?[2-9](?!\d)/;
 
 /** The years and prices of one item. Where two figures could fill a field, neither does. */
 export function readFacts(text: string, heading: Topic, currentYear: number): Facts {

@@ -57,7 +57,7 @@ export function readLine(text: string, { catalog, currentYear, topic }: Context)
   return { row, plain, facts, name };
 }
 
-export function plainText(text: string): string {
+function plainText(text: string): string {
   return normalise(text)
     .replace(MARKDOWN_LINK, '$1 $2 ')
     .split('\n')
@@ -65,7 +65,7 @@ export function plainText(text: string): string {
     .join('\n');
 }
 
-export function whyLeftOut(text: string, { head }: NameReading): LeftOut | null {
+function whyLeftOut(text: string, { head }: NameReading): LeftOut | null {
   // 合計(エアコン含む) is a total, and エアコン 合計12万円 an item.
   const total = TOTAL.exec(text);
   if (total && (!head?.term.kindId || total.index <= head.end)) return 'total';

@@ -70,7 +70,7 @@ export function whatIfPlanned(
 export const dueIn = (year: number, timedItems: readonly Timed[]) =>
   timedItems.filter(({ next }) => next?.year === year);
 
-const isUndated = ({ next }: Timed) => next === null;
+export const isUndated = ({ next }: Timed) => next === null;
 
 function lastYearShown(timedItems: readonly Timed[], thisYear: number): number {
   return timedItems.reduce(

@@ -1,16 +1,18 @@
-import { StyleSheet } from 'react-native';
-import type { Check } from '../../catalog/checks';
+import { View, StyleSheet } from 'react-native';
 import { ageSinceMade } from '../../domain/checks/ageing';
+import type { ChecksDue } from '../../domain/checks/checksDue';
 import { lastCheckDay } from '../../domain/checks/signs';
 import type { Item } from '../../domain/item/item';
-import { blankRecord } from '../../domain/item/records';
+import { blankRecord, latestRecord } from '../../domain/item/records';
 import { useCurrentYear, useToday } from '../../services/Clock';
 import { useInventory } from '../../storage/InventoryProvider';
 import { dotted } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { space } from '../../ui/theme';
+import { Link } from '../../ui/Link';
+import { Hint, Text } from '../../ui/Text';
+import { layout, space } from '../../ui/theme';
 import { useAttempt } from '../../ui/useAttempt';
 import { ItemSummary } from '../item/ItemCard';
 import { StatusText } from '../item/StatusText';
@@ -18,7 +20,7 @@ import { openBroken } from '../navigation';
 import { CheckButtons } from './CheckButtons';
 import { Signs } from './Signs';
 
-export function AgeingCard({ item, check }: { item: Item; check: Check }) {
+export function AgeingCard({ item, check, isDue }: ChecksDue['ageing'][number]) {
   const { checks, bar, dates } = useText();
   const age = bar.age(ageSinceMade(item, useCurrentYear()));
   const lastDay = lastCheckDay(item);
@@ -26,11 +28,36 @@ export function AgeingCard({ item, check }: { item: Item; check: Check }) {
   return (
     <Card style={styles.card}>
       <ItemSummary item={item} spoken={[standing]}>
-        <StatusText status="past" label={standing} />
+        {isDue ? <StatusText status="past" label={standing} /> : <Hint>{standing}</Hint>}
       </ItemSummary>
       <Signs check={check} />
-      {check.signs.length > 0 && <CheckButtons item={item} />}
+      {isDue ? (
+        check.signs.length > 0 && <CheckButtons item={item} />
+      ) : (
+        <CheckedToday item={item} />
+      )}
     </Card>
+  );
+}
+
+function CheckedToday({ item }: { item: Item }) {
+  const { checks, common } = useText();
+  const inventory = useInventory();
+  const attempt = useAttempt();
+  const record = latestRecord(item.records, ['check', 'sign']);
+  return (
+    <View style={layout.spread}>
+      {record?.type === 'check' && (
+        <Link
+          icon="undo"
+          label={checks.takeBack}
+          onPress={() =>
+            attempt(common.saveFailed, () => inventory.removeRecord(item.id, record.id))
+          }
+        />
+      )}
+      <Text variant="bodyStrong">{checks.doneToday}</Text>
+    </View>
   );
 }
 

@@ -11,6 +11,7 @@ import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Heading, Hint } from '../../ui/Text';
+import { PlaceLine } from '../filter/PlaceLine';
 import { PrintButton } from '../shell/TabTitle';
 import { AgeingCard, FlaggedCard } from './AgeingCards';
 import { checkRows, keyOfCheckRow, type CheckRow } from './checkRows';
@@ -34,7 +35,7 @@ export function ChecksScreen() {
       case 'flagged':
         return <FlaggedCard item={row.item} />;
       case 'ageing':
-        return <AgeingCard item={row.item} check={row.check} />;
+        return <AgeingCard item={row.item} check={row.check} isDue={row.isDue} />;
       case 'shopHead':
         return (
           <CardSlice part="top">
@@ -64,6 +65,12 @@ export function ChecksScreen() {
         keyExtractor={(row) => keyOfCheckRow(row)}
         getItemType={(row) => row.type}
         renderItem={({ item: row }) => renderRow(row)}
+        ListHeaderComponent={
+          <>
+            <PlaceLine />
+            {due.countElsewhere > 0 && <Hint>{checks.elsewhere(due.countElsewhere)}</Hint>}
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="clipboard-check-outline"

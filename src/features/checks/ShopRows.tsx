@@ -26,12 +26,12 @@ interface Props {
 }
 
 export function MachineRow({ machine: { item, nextDay, isDue }, ticked, onChange }: Props) {
-  const { checks, common, dates } = useText();
+  const { common } = useText();
   const wording = useWording();
-  const isDoneToday = lastCheckDay(item) === useToday();
+  const today = useToday();
+  const isDoneToday = lastCheckDay(item) === today;
   const title = wording.fullTitle(item);
-  const whenDue = isDue ? checks.dueSince : checks.nextOn;
-  const standing = nextDay === null ? checks.never : whenDue(dates.day(nextDay));
+  const standing = wording.nextCheck(nextDay, today);
   const words = (
     <>
       <Text>{title}</Text>

@@ -7,7 +7,7 @@ import { NO_PLACE, placeKeyOf } from '../../domain/item/places';
 export type CheckRow =
   | { type: 'section'; section: 'flagged' | 'ageing' | 'refrigerant' }
   | { type: 'flagged'; item: Item }
-  | { type: 'ageing'; item: Item; check: Check }
+  | { type: 'ageing'; item: Item; check: Check; isDue: boolean }
   | { type: 'shopHead'; place: string }
   | ({ type: 'machine' } & Machine)
   | { type: 'shopFoot'; place: string; machines: [Machine, ...Machine[]] };

@@ -6,7 +6,7 @@ import { useProvided } from '../../services/useProvided';
 import { useItemsInUse } from '../../storage/InventoryProvider';
 
 export interface Filter {
-  /** List, Plan, History and Print follow it, so that a shop is chosen once. */
+  /** Every screen follows it, so that a shop is chosen once. */
   place: PlaceChoice;
   // These two narrow only the list.
   scope: Scope;

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { totalOf } from '../../domain/plan/amount';
-import { dueIn } from '../../domain/plan/budget';
+import { dueIn, isUndated } from '../../domain/plan/budget';
 import { useCurrentYear } from '../../services/Clock';
+import { dotted } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
 import { useWording } from '../../text/useWording';
 import { RowsCard } from '../../ui/Card';
@@ -13,28 +14,34 @@ import { openPlanPart } from '../navigation';
 
 /** What this year asks for: replacements, and any checks that are due. */
 export function Headlines() {
-  const { list } = useText();
+  const { list, checks } = useText();
+  const wording = useWording();
   const currentYear = useCurrentYear();
   const items = useItemsAtPlace();
-  const checksCount = useChecksDue().count;
-  const wording = useWording();
+  const { count, countElsewhere, flagged } = useChecksDue();
   const due = useMemo(() => dueIn(currentYear, items), [currentYear, items]);
-  const count = due.length;
+  const undatedCount = items.filter(isUndated).length;
 
   return (
     <RowsCard ground="tint">
       <Row
         tone="answer"
         icon="calendar-clock"
-        label={list.thisYear(count)}
+        label={list.thisYear(due.length)}
         aside={totalOf(due) > 0 ? wording.total(due) : null}
-        onPress={() => (count > 0 ? openPlanPart(currentYear) : router.navigate('/plan'))}
+        // "Nothing" alone would mislead a shop, whose machines seldom have a date.
+        detail={due.length === 0 && undatedCount > 0 ? list.undated(undatedCount) : null}
+        onPress={() => (due.length > 0 ? openPlanPart(currentYear) : router.navigate('/plan'))}
       />
-      {checksCount > 0 && (
+      {count + countElsewhere > 0 && (
         <Row
-          tone="answer"
+          tone={flagged.length > 0 ? 'alarm' : 'answer'}
           icon="shield-alert-outline"
-          label={list.checksDue(checksCount)}
+          label={list.checksDue(count)}
+          detail={dotted([
+            flagged.length > 0 && list.flagged(flagged.length),
+            countElsewhere > 0 && checks.elsewhere(countElsewhere),
+          ])}
           onPress={() => router.navigate('/checks')}
         />
       )}

@@ -13,7 +13,7 @@ import { BackupPrompt } from './BackupPrompt';
 import { Headlines } from './Headlines';
 
 // In points at the normal text size. Below this, the filters would leave no room for a card.
-const HEIGHT_FOR_FILTERS = 520;
+const HEIGHT_FOR_FILTERS = 600;
 
 export function ListHeader() {
   const { list } = useText();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { firstYearOfUse, type ItemDetails } from '../../domain/item/item';
+import { SEVERAL_UNITS } from '../../domain/lists/readFacts';
 import { dotted, known } from '../../text/facts';
 import { yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
@@ -9,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Checkbox } from '../../ui/Checkbox';
 import { Icon } from '../../ui/Icon';
+import { Link } from '../../ui/Link';
 import { Hint, Text } from '../../ui/Text';
 import { layout, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -20,10 +22,11 @@ import { hasKind, type LineDetails, type ReviewLine } from './reviewLines';
 interface Props {
   line: ReviewLine;
   onChange: (line: ReviewLine) => void;
+  onRepeat: () => void;
 }
 
 /** What was read from one line, above the line itself. Whatever it lacks is asked right here. */
-export function LineCard({ line, onChange }: Props) {
+export function LineCard({ line, onChange, onRepeat }: Props) {
   const { lists, several, common, form } = useText();
   const wording = useWording();
   const [sheet, setSheet] = useState<'kind' | 'correction' | null>(null);
@@ -54,11 +57,7 @@ export function LineCard({ line, onChange }: Props) {
           <View style={layout.fill}>
             {title && <Text variant="bodyStrong">{title}</Text>}
             {ticked && facts.length > 0 && <Text variant="detail">{dotted(facts)}</Text>}
-            {remark && (
-              <Text variant="detailStrong" color={leftOut ? 'text' : 'soon'}>
-                {remark}
-              </Text>
-            )}
+            {remark && <Text variant={leftOut ? 'detailStrong' : 'detail'}>{remark}</Text>}
             <Hint numberOfLines={4}>{line.text}</Hint>
           </View>
           <Icon name="chevron-right" size={20} color="muted" />
@@ -75,6 +74,10 @@ export function LineCard({ line, onChange }: Props) {
           </Text>
           <AgeChoice subject={title ?? line.text} age={details} onChange={correct} />
         </>
+      )}
+
+      {ticked && SEVERAL_UNITS.test(line.text.normalize('NFKC')) && (
+        <Link icon="plus" label={several.oneMore} onPress={onRepeat} />
       )}
 
       {sheet === 'kind' && (

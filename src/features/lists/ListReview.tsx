@@ -20,7 +20,7 @@ import { useListReview } from './useListReview';
 /** Accounts for every line of a list, adds those that are ready, and can take just those back. */
 export function ListReview({ listText, onCancel }: { listText: string; onCancel: () => void }) {
   const { lists, several, importing, common } = useText();
-  const { lines, added, task, isEdited, change, add, undo } = useListReview(listText);
+  const { lines, added, task, isEdited, change, repeat, add, undo } = useListReview(listText);
   const askToDiscard = useAskToDiscard(isEdited);
   usePreventRemove(added === null, () => void askToDiscard(onCancel));
 
@@ -47,7 +47,7 @@ export function ListReview({ listText, onCancel }: { listText: string; onCancel:
           renderItem={({ item: line }) => (
             <>
               {line === firstLeftOut && <SectionTitle>{lists.leftOut}</SectionTitle>}
-              <LineCard key={line.id} line={line} onChange={change} />
+              <LineCard key={line.id} line={line} onChange={change} onRepeat={() => repeat(line)} />
             </>
           )}
         />

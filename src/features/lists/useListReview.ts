@@ -51,5 +51,10 @@ export function useListReview(listText: string) {
   const change = (changed: ReviewLine) =>
     setLines((current) => current.map((line) => (line.id === changed.id ? changed : line)));
 
-  return { lines, added, task, isEdited: lines !== asRead, change, add, undo };
+  const repeat = ({ id }: ReviewLine) =>
+    setLines((current) =>
+      current.flatMap((line) => (line.id === id ? [line, { ...line, id: current.length }] : line)),
+    );
+
+  return { lines, added, task, isEdited: lines !== asRead, change, repeat, add, undo };
 }

@@ -20,7 +20,7 @@ export function BudgetView({ header }: { header: ReactNode }) {
   const { plan } = useText();
   const wording = useWording();
   const namesOf = useNames();
-  const { budget, place, saving } = usePlan();
+  const { items, budget, place, saving } = usePlan();
   const { years, undated, undatedYen, withoutAmount } = budget;
   const largestYen = Math.max(1, ...years.map(({ totalYen }) => totalYen));
   const titleOf = ({ item }: Timed) => wording.fullTitle(item);
@@ -28,7 +28,12 @@ export function BudgetView({ header }: { header: ReactNode }) {
   return (
     <Page>
       {header}
-      <MonthlyCard budget={budget} place={place} saving={saving} />
+      <MonthlyCard
+        budget={budget}
+        hasAmounts={withoutAmount.length < items.length}
+        place={place}
+        saving={saving}
+      />
       <RowsCard>
         {withoutAmount.length > 0 && (
           <Row
@@ -49,11 +54,13 @@ export function BudgetView({ header }: { header: ReactNode }) {
             onPress={() => openPlanPart('undated')}
           />
         )}
-        <View style={styles.years}>
-          {years.map((year) => (
-            <YearRow key={year.year} budgetYear={year} largestYen={largestYen} />
-          ))}
-        </View>
+        {undated.length < items.length && (
+          <View style={styles.years}>
+            {years.map((year) => (
+              <YearRow key={year.year} budgetYear={year} largestYen={largestYen} />
+            ))}
+          </View>
+        )}
       </RowsCard>
       <Hint>{plan.method}</Hint>
     </Page>

@@ -8,6 +8,7 @@ import { useToday } from '../../services/Clock';
 import { yen } from '../../text/numbers';
 import { useText } from '../../text/TextProvider';
 import { Card, Divider } from '../../ui/Card';
+import { Field } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Hint, Text } from '../../ui/Text';
@@ -17,12 +18,15 @@ import { SavingSheet } from './SavingSheet';
 
 interface Props {
   budget: Budget;
+  /** Without any, ¥0 would read as an answer. */
+  hasAmounts: boolean;
   place: PlaceChoice;
   saving: Saving | null;
 }
 
 export function MonthlyCard({
   budget: { monthlyYen, later, withoutAmount },
+  hasAmounts,
   place,
   saving,
 }: Props) {
@@ -37,18 +41,24 @@ export function MonthlyCard({
 
   return (
     <Card style={styles.card}>
-      <View
-        accessible
-        aria-label={common.sentence([plan.monthly, yen(monthlyYen), until, then, covers])}
-      >
-        <Hint>{plan.monthly}</Hint>
-        <View style={styles.amount}>
-          <Text variant="figure">{yen(monthlyYen)}</Text>
-          <Text>{until}</Text>
+      {hasAmounts ? (
+        <View
+          accessible
+          aria-label={common.sentence([plan.monthly, yen(monthlyYen), until, then, covers])}
+        >
+          <Hint>{plan.monthly}</Hint>
+          <View style={styles.amount}>
+            <Text variant="figure">{yen(monthlyYen)}</Text>
+            <Text>{until}</Text>
+          </View>
+          {then && <Text>{then}</Text>}
+          <Hint>{covers}</Hint>
         </View>
-        {then && <Text>{then}</Text>}
-        <Hint>{covers}</Hint>
-      </View>
+      ) : (
+        <Field label={plan.monthly}>
+          <Text variant="bodyStrong">{plan.needsAmounts}</Text>
+        </Field>
+      )}
       <View>
         <Divider />
         <Touchable

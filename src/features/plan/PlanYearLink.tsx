@@ -18,7 +18,11 @@ export function PlanYearLink({ timed, brief = false }: { timed: Timed; brief?: b
     <>
       <Link
         icon="calendar-edit"
-        label={brief ? briefly : dotted([when, plan.planAYear])}
+        label={
+          brief
+            ? briefly
+            : dotted([when, timed.item.plannedYear === null ? plan.planAYear : plan.change])
+        }
         spoken={common.sentence([plan.planAYear, wording.title(timed.item), when])}
         onPress={() => {
           // Leaving an amount's field saves it, so the sheet counts what was just typed.

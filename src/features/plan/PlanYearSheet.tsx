@@ -21,7 +21,7 @@ import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { Footer } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
-import { Hint } from '../../ui/Text';
+import { Heading, Hint } from '../../ui/Text';
 import { useTask } from '../../ui/useTask';
 import { useChosenPlace } from '../filter/FilterProvider';
 
@@ -54,8 +54,9 @@ export function PlanYearSheet({ timed, onClose }: { timed: Timed; onClose: () =>
     });
 
   return (
-    <Sheet title={common.labelled(plan.planAYear, wording.title(item))} onClose={onClose}>
+    <Sheet title={plan.planAYear} onClose={onClose}>
       <Page>
+        <Heading variant="title">{wording.title(item)}</Heading>
         <Hint>{monthlyIf ? plan.whatIfHint(wording.place(place)) : plan.whatIfNeedsAmount}</Hint>
         <RowsCard>
           {item.plannedYear !== null && (
@@ -74,7 +75,7 @@ export function PlanYearSheet({ timed, onClose }: { timed: Timed; onClose: () =>
               aside={monthlyIf?.(year)}
               detail={dotted([
                 year === item.plannedYear && plan.asPlanned,
-                year === typicalYear && plan.typicalYear,
+                year === typicalYear && use && plan.typicalYear(wording.end(use, 'use')),
                 year === partsYear && parts && plan.partsEnd(wording.end(parts, 'parts')),
               ])}
               onPress={() => choose(year)}

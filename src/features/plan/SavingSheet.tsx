@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { checkYen } from '../../domain/item/draft';
-import type { PlaceChoice } from '../../domain/item/places';
+import { ALL_PLACES, type PlaceChoice } from '../../domain/item/places';
 import type { Saving } from '../../domain/plan/savings';
 import { useInventory } from '../../storage/InventoryProvider';
 import { grouped } from '../../text/numbers';
@@ -55,6 +55,7 @@ export function SavingSheet({ place, saving, onClose }: Props) {
             autoFocus
           />
           <Hint>{plan.savedHint}</Hint>
+          {place !== ALL_PLACES && <Hint>{plan.savedApart}</Hint>}
         </Card>
       </Page>
       <Footer>

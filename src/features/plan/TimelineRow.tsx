@@ -5,7 +5,7 @@ import { useCurrentYear } from '../../services/Clock';
 import { useCatalog } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { useWording } from '../../text/useWording';
-import { CardSlice } from '../../ui/Card';
+import { CardSlice, Divider } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Hint, Text } from '../../ui/Text';
 import { layout, space, useColors, useLargeText } from '../../ui/theme';
@@ -61,13 +61,14 @@ export function TimelineRow({ timed }: { timed: Timed }) {
         )}
         {next?.reason === 'planned' && <PlannedMark style={[styles.planned, at(next.year)]} />}
       </View>
+      <Divider />
     </CardSlice>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: 0 },
-  bars: { gap: space.xs, minHeight: 20, paddingVertical: space.xs },
+  bars: { gap: space.xs, minHeight: 20, paddingTop: space.xs, paddingBottom: space.m },
   gridLine: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   planned: { position: 'absolute', top: 2, marginLeft: -6 },
 });

@@ -2,6 +2,7 @@ import { checkOfKind, checks, type Check } from '../../catalog/checks';
 import { ageSinceMade, isOldEnoughToCheck } from '../../domain/checks/ageing';
 import { needsRefrigerantChecks } from '../../domain/checks/refrigerant';
 import { openSign } from '../../domain/checks/signs';
+import { dayOf } from '../../domain/days';
 import { groupBy } from '../../domain/groupBy';
 import type { Item } from '../../domain/item/item';
 import { newestFirst } from '../../domain/item/records';
@@ -23,7 +24,12 @@ export function signsPart({ timed, catalog, now, text, wording }: Paper): Markup
   function box(check: Check, items: Item[]): Markup {
     const kinds = [...new Set(items.map(wording.kind))];
     const units = items.map((item) =>
-      dotted([item.place, wording.title(item), text.bar.age(ageSinceMade(item, year))]),
+      dotted([
+        item.place,
+        wording.title(item),
+        text.bar.age(ageSinceMade(item, year)),
+        item.shopPhone,
+      ]),
     );
     return markup`<div class="sign-box">
       <h3>${text.common.sentence(kinds)}</h3>
@@ -39,7 +45,7 @@ export function signsPart({ timed, catalog, now, text, wording }: Paper): Markup
   });
 
   if (boxes.length === 0) return emptyPart(text.print.parts.signs, text.print.noSigns);
-  return markup`<section class="signs own-page"><h2>${text.print.signsHeading}</h2>${boxes}</section>`;
+  return markup`<section class="signs own-page"><h2>${text.print.signsHeading}</h2><p>${text.dates.day(dayOf(now))}</p>${boxes}</section>`;
 }
 
 /** For a shop's file. A machine that needs checks is listed even before its first. */

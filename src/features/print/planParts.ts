@@ -58,11 +58,7 @@ export function itemsPart({ timed, withPrices, text, wording }: Paper): Markup {
 
 export function budgetPart({ timed, savedYen, withPrices, now, text, wording }: Paper): Markup {
   const { plan, common } = text;
-  const { years, undated, undatedYen, withoutAmount, monthlyYen, later } = planBudget(
-    timed,
-    savedYen,
-    now,
-  );
+  const { years, undated, withoutAmount, monthlyYen, later } = planBudget(timed, savedYen, now);
   const columns: TableColumn[] = [
     { heading: text.print.year, look: 'narrow' },
     { heading: text.print.parts.items },
@@ -77,8 +73,8 @@ export function budgetPart({ timed, savedYen, withPrices, now, text, wording }: 
   ]);
   if (undated.length > 0) rows.push([plan.noDate, names(undated), wording.total(undated)]);
 
-  const allYen = years.reduce((sum, { totalYen }) => sum + totalYen, undatedYen);
-  const total = [markup`<b>${plan.total}</b>`, '', markup`<b>${yen(allYen)}</b>`];
+  const everything = [...years.flatMap(({ items }) => items), ...undated];
+  const total = [markup`<b>${plan.total}</b>`, '', markup`<b>${wording.total(everything)}</b>`];
   const saving = markup`
     <p><b>${common.labelled(plan.monthly, yen(monthlyYen))}</b> ${later && dotted([plan.until(later.afterYear, now.getFullYear()), plan.thereafter(yen(later.monthlyYen))])}</p>
     <p>${dotted([common.labelled(plan.saved, yen(savedYen)), withoutAmount.length > 0 && plan.coversSome(withoutAmount.length)])}</p>`;

@@ -33,13 +33,16 @@ export function KindAges({ picked, tally }: { picked: PickedKind; tally: KindTal
 
   return (
     <View style={styles.kind}>
-      <View style={[layout.spread, styles.heading]}>
-        <View style={[layout.tightRow, layout.shrink]}>
+      <View style={[layout.tightRow, styles.heading]}>
+        <View style={[layout.tightRow, layout.fill]}>
           <Icon name={iconOf(kind)} />
-          <Text style={layout.shrink}>
-            <Text variant="bodyStrong">{title}</Text>{' '}
-            <Hint color="accent">{text.common.sentence(row.ages.map(wording.purchaseYear))}</Hint>
+          <Text variant="bodyStrong" style={layout.shrink}>
+            {title}
           </Text>
+          {/* It takes only the room that is left, so that a tap never moves the row. */}
+          <Hint color="accent" numberOfLines={1} style={layout.fill}>
+            {last && wording.purchaseYear(last)}
+          </Hint>
         </View>
         {last && offer(text.several.oneMore, last)}
         {!last &&
@@ -60,5 +63,5 @@ export function KindAges({ picked, tally }: { picked: PickedKind; tally: KindTal
 
 const styles = StyleSheet.create({
   kind: { paddingBottom: space.s },
-  heading: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+  heading: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -113,7 +113,7 @@ export function Preview({
           <Button label={common.cancel} look="secondary" disabled={task.busy} onPress={onCancel} />
           {isUsable && (
             <Button
-              label={importing.modes[mode]}
+              label={isUndo ? importing.undo : importing.modes[mode]}
               look={mode === 'merge' ? 'primary' : 'danger'}
               disabled={task.busy || changesNothing(plan)}
               onPress={() => onApply(mode, plan)}

@@ -71,7 +71,7 @@ export function useImport(task: Task) {
       destructive: true,
     });
 
-  async function apply(pending: PendingImport, mode: ImportMode, plan: ImportPlan) {
+  async function apply(pending: Previewed, mode: ImportMode, plan: ImportPlan) {
     const overwrites = mode === 'replace' && plan.removed.length + updatedCount(plan) > 0;
     if (overwrites && !(await confirmReplace(plan))) return;
 
@@ -80,7 +80,7 @@ export function useImport(task: Task) {
     setResult({ plan, copy });
     setPreviewed(null);
     changeFilter(NO_FILTER);
-    showToast(importing.done);
+    showToast(pending.isUndo ? importing.undone : importing.done);
   }
 
   return {
@@ -91,7 +91,7 @@ export function useImport(task: Task) {
     checkText: (typed: string) => preview(async () => readText(typed)),
     openFile: () => preview(importFile.pickAndRead),
     goBackTo: ({ path }: UndoCopy) => preview(() => importFile.read(path), true),
-    apply: (pending: PendingImport, mode: ImportMode, plan: ImportPlan) =>
+    apply: (pending: Previewed, mode: ImportMode, plan: ImportPlan) =>
       task.run(importing.failed, () => apply(pending, mode, plan)),
     forgetResult: () => setResult(null),
     cancel: () => {

@@ -1,4 +1,4 @@
-import { grouped } from '../numbers';
+import { grouped, ken } from '../numbers';
 
 export const en = {
   checks: {
@@ -20,6 +20,9 @@ export const en = {
     recorded: 'Check recorded',
     flagged: 'A sign was found: stop using it',
     stopUsing: 'Stop using it, and ask the maker or the shop.',
+    elsewhere: (count: number) => `${grouped(count)} due at other places`,
+    doneToday: 'Checked today',
+    takeBack: 'Undo',
     never: 'Never checked',
     lastOn: (day: string) => `Last checked ${day}`,
     dueSince: (day: string) => `Due since ${day}`,
@@ -57,6 +60,9 @@ export const ja: typeof en = {
     recorded: '点検を記録しました',
     flagged: '症状あり：使用を中止してください',
     stopUsing: '使用を中止して、メーカーか販売店にご相談ください。',
+    elsewhere: (count) => `ほかの場所に${ken(count)}`,
+    doneToday: '今日点検済み',
+    takeBack: '取り消す',
     never: '点検の記録なし',
     lastOn: (day) => `前回の点検 ${day}`,
     dueSince: (day) => `${day}が期限`,

@@ -65,6 +65,7 @@ export const en = {
       `${counted(removed, 'item')} will be removed from this phone, and ${grouped(updated)} overwritten.`,
     failed: "Couldn't import, so nothing was changed. Check the phone's free space and try again.",
     done: 'Imported',
+    undone: 'Undone',
     result: (added: number, updated: number, removed: number) =>
       `${grouped(added)} added, ${grouped(updated)} updated, ${grouped(removed)} removed`,
     undoHint: 'You can undo this from here for 30 days.',
@@ -148,6 +149,7 @@ export const ja: typeof en = {
     failed:
       '取り込めませんでした。データは元のままです。端末の空き容量を確認して、もう一度お試しください。',
     done: '取り込みました',
+    undone: '元に戻しました',
     result: (added, updated, removed) =>
       `追加${ken(added)}・更新${ken(updated)}・削除${ken(removed)}`,
     undoHint: '30日間は、この画面から元に戻せます。',

@@ -48,6 +48,8 @@ export const en = {
     showAllPlaces: 'Show all places',
     filterLifted: (done: string) => `${done}. The filter was cleared so that you can see it.`,
     thisYear: (count: number) => `${count === 0 ? 'Nothing' : grouped(count)} to replace this year`,
+    undated: (count: number) => `${counted(count, 'item')} with no date yet`,
+    flagged: (count: number) => `Stop using ${counted(count, 'item')}`,
     checksDue: (count: number) => `${grouped(count)} due for a check`,
     backupDue: 'Your changes are only on this phone. Save a backup',
     putOff: 'Remind me later',
@@ -147,6 +149,8 @@ export const ja: typeof en = {
     filterLifted: (done) => `${done}。絞り込みを解除しました`,
     thisYear: (count) =>
       count === 0 ? '今年の買い替えはありません' : `今年の買い替え ${ken(count)}`,
+    undated: (count) => `時期が未定のもの ${ken(count)}`,
+    flagged: (count) => `うち使用中止 ${ken(count)}`,
     checksDue: (count) => `点検が必要なもの ${ken(count)}`,
     backupDue: 'しばらくバックアップしていません。保存しましょう',
     putOff: 'あとで',

@@ -40,7 +40,7 @@ export const ja: typeof en = {
     year: '年',
     amount: '予算',
     pricePaid: '購入価格',
-    signsHeading: 'こんな時は使うのをやめて、連絡してください',
+    signsHeading: 'こんな時は使うのをやめて、メーカーか販売店へ',
     noSigns: '点検の時期を迎えたものは、まだありません。',
     noRecords: '記録はまだありません。',
   },
