@@ -28,7 +28,8 @@ test(
     const browser = await launchChromium();
     context.after(() => browser.close());
     const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en' });
-    const tap = (name: RegExp) => page.getByRole('button', { name }).click();
+    // Held for half a second, so that no two count as a double tap.
+    const tap = (name: RegExp) => page.getByRole('button', { name }).click({ delay: 500 });
 
     await page.goto(`http://localhost:${PORT}`, { timeout: BUNDLING_LIMIT_MS });
     await tap(/^Add$/);

@@ -18,12 +18,12 @@ export const STYLE_SHEET = new Markup(`
   th { border-bottom-width: 1.5pt; }
   .caption { border: 0; font-size: 11.5pt; }
   .narrow, .amount { width: 1%; white-space: nowrap; }
-  .bar { width: 27mm; }
+  .bar { width: 30mm; }
   .amount { text-align: right; }
   .together { break-inside: avoid; }
   section + .own-page, .own-page + section { break-before: page; }
   .signs h2 { font-size: 20pt; }
-  .sign-box { margin: 4mm 0; padding: 3mm 5mm; border: 2pt solid #000; font-size: 16pt; break-inside: avoid; }
+  .sign-box { margin: 3mm 0; padding: 2mm 5mm; border: 2pt solid #000; font-size: 16pt; break-inside: avoid; }
   .sign-box h3 { margin: 0; font-size: 18pt; }
   .units { font-size: 10.5pt; }
   footer { margin-top: 7mm; font-size: 9pt; break-inside: avoid; }
