@@ -7,6 +7,7 @@ const untranspiledPackages = [
   'sonner-native',
   '@shopify/flash-list',
   '@op-engineering/op-sqlite',
+  '@likashefqet/react-native-image-zoom',
 ];
 
 const project = (platform, timeZone) => ({

@@ -1,8 +1,7 @@
-import { useState } from 'react';
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { ResumableZoom } from 'react-native-zoom-toolkit';
 import type { Photo } from '../../domain/item/item';
 import type { AppPath } from '../../services/types';
 import { useInventory } from '../../storage/InventoryProvider';
@@ -51,7 +50,7 @@ export function PhotoViewer({ itemId, photo, onClose }: Props) {
               onPress={() => task.run(form.deleteFailed, remove)}
             />
           </View>
-          <Zoomable path={photoPath(photo.uri)} label={title} />
+          <ZoomingPicture path={photoPath(photo.uri)} label={title} />
           <View style={layout.footer}>
             <Notice message={task.failure} />
             <Button label={common.close} look="secondary" onPress={onClose} />
@@ -62,15 +61,11 @@ export function PhotoViewer({ itemId, photo, onClose }: Props) {
   );
 }
 
-function Zoomable({ path, label }: { path: AppPath; label: string }) {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+function ZoomingPicture({ path, label }: { path: AppPath; label: string }) {
   // On Android a modal is a window of its own, which the app's gesture root does not reach.
   return (
-    <GestureHandlerRootView
-      style={styles.frame}
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
-    >
-      <ResumableZoom>
+    <GestureHandlerRootView style={styles.frame}>
+      <Zoomable isDoubleTapEnabled style={layout.fill}>
         {/* Decoded at full size, or small print would be a blur once enlarged. */}
         <Picture
           path={path}
@@ -78,9 +73,9 @@ function Zoomable({ path, label }: { path: AppPath; label: string }) {
           accessibilityLabel={label}
           contentFit="contain"
           allowDownscaling={false}
-          style={{ width, height }}
+          style={layout.fill}
         />
-      </ResumableZoom>
+      </Zoomable>
     </GestureHandlerRootView>
   );
 }
