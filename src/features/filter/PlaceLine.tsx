@@ -17,7 +17,7 @@ export function PlaceLine() {
 
   return (
     <View style={layout.spread}>
-      <Text variant="bodyStrong">{list.only(wording.place(place))}</Text>
+      <Text variant="bodyStrong">{list.showing(wording.place(place))}</Text>
       <Link
         icon="filter-remove-outline"
         label={list.showAllPlaces}

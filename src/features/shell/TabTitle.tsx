@@ -22,7 +22,7 @@ export function TabTitle({ title, action }: { title: string; action?: ReactNode 
         <LargeTitle>{title}</LargeTitle>
         {place !== ALL_PLACES && (
           <Text color="accent" variant="bodyStrong">
-            {list.only(wording.place(place))}
+            {list.showing(wording.place(place))}
           </Text>
         )}
       </View>

@@ -44,7 +44,7 @@ export const en = {
       'A kind and a rough purchase year are enough to see when it is typically replaced, and when repair parts run out.',
     moving: 'Moving from another phone?',
     noPlace: 'No place',
-    only: (place: string) => `Showing: ${place}`,
+    showing: (place: string) => `Showing: ${place}`,
     showAllPlaces: 'Show all places',
     filterLifted: (done: string) => `${done}. The filter was cleared so that you can see it.`,
     thisYear: (count: number) => `${count === 0 ? 'Nothing' : grouped(count)} to replace this year`,
@@ -144,7 +144,7 @@ export const ja: typeof en = {
       '種類とだいたいの購入年だけで、買い替えの目安と、修理部品がいつまであるかがわかります。',
     moving: '機種変更のデータ引き継ぎはこちら',
     noPlace: '場所なし',
-    only: (place) => `${place}のみ表示中`,
+    showing: (place) => `${place}のみ表示中`,
     showAllPlaces: 'すべての場所を表示',
     filterLifted: (done) => `${done}。絞り込みを解除しました`,
     thisYear: (count) =>
