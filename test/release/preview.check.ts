@@ -40,7 +40,9 @@ test(
     await tap(/^Maker/);
     await tap(/^Panasonic/);
     await tap(/^Save$/);
-    await page.getByRole('heading', { name: 'Repair parts' }).waitFor();
+    await tap(/^Government consumer survey/);
+    await tap(/^Maker parts period/);
+    await page.getByRole('link', { name: /Panasonic/ }).waitFor();
 
     assert.match(
       await page.innerText('body'),
