@@ -2,10 +2,10 @@ import type { Day } from '../days';
 import type { Item, ItemRecord } from '../item/item';
 import { latestRecord } from '../item/records';
 
-/** The day of the last check, whatever it found. */
-export function lastCheckDay({ records }: Item): Day | null {
-  return latestRecord(records, ['check', 'sign'])?.day ?? null;
-}
+/** The last check, whatever it found. */
+export const lastCheck = ({ records }: Item) => latestRecord(records, ['check', 'sign']);
+
+export const lastCheckDay = (item: Item): Day | null => lastCheck(item)?.day ?? null;
 
 /** A sign that was found, with no repair or check since. */
 export function openSign({ records }: Item): ItemRecord | null {

@@ -30,3 +30,9 @@ export function cleanModel(typed: string): string {
 export function foldDashes(text: string): string {
   return text.replace(DASHES, '-');
 }
+
+export function cutTo(text: string, codePoints: number): string {
+  if (text.length <= codePoints) return text;
+  const longEnough = text.slice(0, 2 * codePoints);
+  return Array.from(longEnough).slice(0, codePoints).join('').trimEnd();
+}

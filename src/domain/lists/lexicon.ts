@@ -3,6 +3,7 @@ import { listWords } from '../../catalog/listWords';
 import { namesOfKind, namesOfMaker, plainLabelJa } from '../../catalog/names';
 import type { Kind } from '../../catalog/types';
 import { groupBy } from '../groupBy';
+import { toKatakana } from '../kana';
 import { normalise } from './spans';
 
 /** `listWords.ts` describes the roles. A `line` is a product line. */
@@ -21,13 +22,10 @@ interface Lexicon {
   commercialMakerIds: ReadonlySet<string>;
 }
 
-const HIRAGANA_TO_KATAKANA = 0x60;
-
 /** Evens out case, kana and 器/機, which people swap freely. Every character keeps its position. */
 export function fold(text: string): string {
-  return text
+  return toKatakana(text)
     .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase())
-    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA))
     .replaceAll('器', '機')
     .replaceAll('ヶ', 'ケ');
 }

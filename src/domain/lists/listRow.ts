@@ -1,7 +1,7 @@
 import { BLANK_DETAILS, type ItemDetails } from '../item/item';
 import { MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from '../item/limits';
 import { dialledNumber } from '../item/phoneNumber';
-import { cleanLine, cleanModel, cleanText } from '../item/typedText';
+import { cleanLine, cleanModel, cleanText, cutTo } from '../item/typedText';
 
 /** `not-an-item` is an accessory, a consumable, a tax or a service. */
 export type LeftOut = 'heading' | 'total' | 'not-an-item';
@@ -33,18 +33,12 @@ export function withinLimits(row: ListRow): ListRow {
     const typed = row[field];
     if (typed === null) continue;
     const clean = field === 'model' || field === 'shopPhone' ? cleanModel : cleanLine;
-    const whole = clean(cut(typed, MAX_NOTE_LENGTH));
-    const line = cut(whole, MAX_LINE_LENGTH);
+    const whole = clean(cutTo(typed, MAX_NOTE_LENGTH));
+    const line = cutTo(whole, MAX_LINE_LENGTH);
     const fits = field !== 'shopPhone' || dialledNumber(line) !== null;
     if (line !== whole || !fits) notes.push(whole);
     fitted[field] = (fits && line) || null;
   }
-  fitted.note = cleanText(cut(notes.join('\n'), MAX_NOTE_LENGTH)) || null;
+  fitted.note = cleanText(cutTo(notes.join('\n'), MAX_NOTE_LENGTH)) || null;
   return fitted;
-}
-
-function cut(text: string, codePoints: number): string {
-  if (text.length <= codePoints) return text;
-  const longEnough = text.slice(0, 2 * codePoints);
-  return Array.from(longEnough).slice(0, codePoints).join('').trimEnd();
 }

@@ -1,5 +1,5 @@
 import { dayOf, monthsAfter, type Day } from '../days';
-import { editTime } from '../editTimes';
+import { editTime, latestOfEach } from '../editTimes';
 import { placeKey, type PlaceChoice } from '../item/places';
 
 /** What the user has put by for one place, or for all. Neither is counted in the other. */
@@ -13,6 +13,10 @@ export interface Saving {
 export function savingFor(savings: readonly Saving[], place: PlaceChoice): Saving | null {
   return savings.find((saving) => placeKey(saving.place) === placeKey(place)) ?? null;
 }
+
+/** The one typed last, for each place. */
+export const onePerPlace = (savings: readonly Saving[]) =>
+  latestOfEach(savings, ({ place }) => placeKey(place));
 
 export function withSaving(
   savings: readonly Saving[],

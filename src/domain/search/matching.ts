@@ -1,23 +1,17 @@
 import { DASHES } from '../item/typedText';
+import { toKatakana } from '../kana';
 
 const APOSTROPHES = /[‘’ʼ`´′]/g;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
-const HIRAGANA = /[ぁ-ゖ]/g;
-const HIRAGANA_TO_KATAKANA = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-
-const katakanaOf = (letter: string) =>
-  String.fromCharCode(letter.charCodeAt(0) + HIRAGANA_TO_KATAKANA);
 
 /** Removes what a search ignores: width, case, accents, dashes, and which kana or apostrophe. */
 export function fold(text: string): string {
-  return text
+  const unaccented = text
     .replace(APOSTROPHES, "'")
     .normalize('NFKD')
     .replace(LATIN_ACCENTS, '')
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(DASHES, '')
-    .replace(HIRAGANA, katakanaOf);
+    .normalize('NFC');
+  return toKatakana(unaccented.toLowerCase().replace(DASHES, ''));
 }
 
 export interface Searchable<Value> {

@@ -3,8 +3,7 @@ import type { UserData } from '../item/changes';
 import type { Item } from '../item/item';
 import { itemSchema, problemsIn, savingsSchema, type Problem } from '../item/itemSchema';
 import { MAX_LINE_LENGTH } from '../item/limits';
-import { placeKey } from '../item/places';
-import type { Saving } from '../plan/savings';
+import { onePerPlace, type Saving } from '../plan/savings';
 import { checksumOf, EXPORT_FORMAT, EXPORT_REVISION } from './exportText';
 import { exportsIn, fieldsOf, type Envelope } from './pastedText';
 
@@ -67,7 +66,7 @@ export function parseExport(
   return {
     ok: true,
     items: latestOfEach(items, ({ id }) => id),
-    savings: latestOfEach(savings, ({ place }) => placeKey(place)),
+    savings: onePerPlace(savings),
     skipped,
   };
 }

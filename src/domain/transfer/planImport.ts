@@ -1,9 +1,9 @@
-import { editTime, isNewer, latestOfEach } from '../editTimes';
+import { editTime, isNewer } from '../editTimes';
 import type { Changes, UserData } from '../item/changes';
 import type { Item } from '../item/item';
 import { hasPhoto, keepPhotos, photosOf, photoUrisOf } from '../item/photos';
-import { placeKey, type PlaceChoice } from '../item/places';
-import { savingFor, type Saving } from '../plan/savings';
+import type { PlaceChoice } from '../item/places';
+import { onePerPlace, savingFor, type Saving } from '../plan/savings';
 import {
   changesThisPhone,
   differenceOf,
@@ -141,8 +141,6 @@ function importedSavings(own: readonly Saving[], { savings, photos }: Incoming, 
     ? savings
     : [...own.filter(({ place }) => !savingFor(savings, place)), ...savings];
 }
-
-const onePerPlace = (savings: Saving[]) => latestOfEach(savings, ({ place }) => placeKey(place));
 
 function savingChanges(before: readonly Saving[], after: readonly Saving[]): SavingChange[] {
   return onePerPlace([...before, ...after])

@@ -1,10 +1,9 @@
 import { View, StyleSheet } from 'react-native';
 import { ageSinceMade } from '../../domain/checks/ageing';
 import type { ChecksDue } from '../../domain/checks/checksDue';
-import { lastCheckDay } from '../../domain/checks/signs';
+import { lastCheck, lastCheckDay } from '../../domain/checks/signs';
 import type { Item } from '../../domain/item/item';
-import { blankRecord, latestRecord } from '../../domain/item/records';
-import { useCurrentYear, useToday } from '../../services/Clock';
+import { useCurrentYear } from '../../services/Clock';
 import { useInventory } from '../../storage/InventoryProvider';
 import { dotted } from '../../text/facts';
 import { useText } from '../../text/TextProvider';
@@ -19,6 +18,7 @@ import { StatusText } from '../item/StatusText';
 import { openBroken } from '../navigation';
 import { CheckButtons } from './CheckButtons';
 import { Signs } from './Signs';
+import { useRecordCheck } from './useRecordCheck';
 
 export function AgeingCard({ item, check, isDue }: ChecksDue['ageing'][number]) {
   const { checks, bar, dates } = useText();
@@ -44,7 +44,7 @@ function CheckedToday({ item }: { item: Item }) {
   const { checks, common } = useText();
   const inventory = useInventory();
   const attempt = useAttempt();
-  const record = latestRecord(item.records, ['check', 'sign']);
+  const record = lastCheck(item);
   return (
     <View style={layout.spread}>
       {record?.type === 'check' && (
@@ -63,19 +63,19 @@ function CheckedToday({ item }: { item: Item }) {
 
 /** Stays until the item is repaired, replaced or checked again. */
 export function FlaggedCard({ item }: { item: Item }) {
-  const { checks, broken, common } = useText();
-  const inventory = useInventory();
-  const today = useToday();
-  const attempt = useAttempt();
-  const checkAgain = () =>
-    attempt(common.saveFailed, () => inventory.addRecord([item.id], blankRecord('check', today)));
+  const { checks, broken } = useText();
+  const recordCheck = useRecordCheck();
   return (
     <Card style={styles.card}>
       <ItemSummary item={item} spoken={[checks.stopUsing]}>
         <StatusText status="past" label={checks.stopUsing} />
       </ItemSummary>
       <ButtonRow>
-        <Button label={checks.goneToday} look="secondary" onPress={checkAgain} />
+        <Button
+          label={checks.goneToday}
+          look="secondary"
+          onPress={() => recordCheck([item.id], 'check')}
+        />
         <Button label={broken.itBroke} onPress={() => openBroken(item.id)} />
       </ButtonRow>
     </Card>

@@ -62,7 +62,7 @@ export function ChecksScreen() {
       <Stack.Screen options={{ title: checks.title, headerRight: () => <PrintButton /> }} />
       <List
         data={rows}
-        keyExtractor={(row) => keyOfCheckRow(row)}
+        keyExtractor={keyOfCheckRow}
         getItemType={(row) => row.type}
         renderItem={({ item: row }) => renderRow(row)}
         ListHeaderComponent={

@@ -2,9 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { checkOfKind } from '../../catalog/checks';
 import type { Machine } from '../../domain/checks/checksDue';
 import { lastCheckDay } from '../../domain/checks/signs';
-import { blankRecord } from '../../domain/item/records';
 import { useToday } from '../../services/Clock';
-import { useInventory } from '../../storage/InventoryProvider';
 import { useText } from '../../text/TextProvider';
 import { useWording } from '../../text/useWording';
 import { Button } from '../../ui/Button';
@@ -15,9 +13,9 @@ import { IconButton } from '../../ui/Link';
 import { Hint, Text } from '../../ui/Text';
 import { layout, space } from '../../ui/theme';
 import { showToast } from '../../ui/toasts';
-import { useAttempt } from '../../ui/useAttempt';
 import { openDetail } from '../navigation';
 import { Signs } from './Signs';
+import { useRecordCheck } from './useRecordCheck';
 
 interface Props {
   machine: Machine;
@@ -61,19 +59,10 @@ export function MachineRow({ machine: { item, nextDay, isDue }, ticked, onChange
 }
 
 export function ShopFoot({ kindId, ticked }: { kindId: string; ticked: Machine[] }) {
-  const { checks, common } = useText();
-  const inventory = useInventory();
-  const today = useToday();
-  const attempt = useAttempt();
+  const { checks } = useText();
+  const recordCheck = useRecordCheck();
   const check = checkOfKind(kindId);
-
-  async function recordAll() {
-    await inventory.addRecord(
-      ticked.map(({ item }) => item.id),
-      blankRecord('check', today),
-    );
-    showToast(checks.recorded);
-  }
+  const ids = ticked.map(({ item }) => item.id);
 
   return (
     <CardSlice part="bottom">
@@ -84,7 +73,7 @@ export function ShopFoot({ kindId, ticked }: { kindId: string; ticked: Machine[]
       {ticked.length > 0 && (
         <Button
           label={checks.checkedThese(ticked.length)}
-          onPress={() => attempt(common.saveFailed, recordAll)}
+          onPress={() => recordCheck(ids, 'check', () => showToast(checks.recorded))}
         />
       )}
     </CardSlice>

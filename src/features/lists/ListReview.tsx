@@ -24,7 +24,7 @@ export function ListReview({ listText, onCancel }: { listText: string; onCancel:
   const askToDiscard = useAskToDiscard(isEdited);
   usePreventRemove(added === null, () => void askToDiscard(onCancel));
 
-  const counts = groupBy(lines, (line) => standingOf(line));
+  const counts = groupBy(lines, standingOf);
   const count = (standing: ReturnType<typeof standingOf>) => counts.get(standing)?.length ?? 0;
   const firstLeftOut = lines.find(({ leftOut }) => leftOut !== null);
 

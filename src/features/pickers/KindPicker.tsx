@@ -4,7 +4,7 @@ import { namesOfKind } from '../../catalog/names';
 import { KIND_GROUPS } from '../../catalog/types';
 import type { ItemDetails } from '../../domain/item/item';
 import { MAX_LINE_LENGTH } from '../../domain/item/limits';
-import { cleanLine } from '../../domain/item/typedText';
+import { cleanLine, cutTo } from '../../domain/item/typedText';
 import { recogniseName } from '../../domain/lists/recogniseName';
 import { fold, indexByNames, search } from '../../domain/search/matching';
 import { useCatalog } from '../../storage/InventoryProvider';
@@ -34,7 +34,7 @@ export function KindPicker({ onPick, header }: Props) {
   const text = useText();
   const catalog = useCatalog();
   const [query, setQuery] = useState('');
-  const index = useMemo(() => indexByNames(catalog.kinds, (kind) => namesOfKind(kind)), [catalog]);
+  const index = useMemo(() => indexByNames(catalog.kinds, namesOfKind), [catalog]);
 
   const matches = search(index, query);
   // 象印の炊飯器 or 霧ヶ峰 is in no kind's words, but can be read as a list's line would be.
@@ -56,7 +56,10 @@ export function KindPicker({ onPick, header }: Props) {
     onPick({
       kindId: id,
       makerId,
-      name: OTHER_KIND_IDS.includes(id) && !typedTheLabel ? cleanName(query) : null,
+      name:
+        OTHER_KIND_IDS.includes(id) && !typedTheLabel
+          ? cutTo(cleanLine(query), MAX_LINE_LENGTH)
+          : null,
     });
   }
 
@@ -90,9 +93,6 @@ export function KindPicker({ onPick, header }: Props) {
     </>
   );
 }
-
-const cleanName = (typed: string) =>
-  Array.from(cleanLine(typed)).slice(0, MAX_LINE_LENGTH).join('').trim();
 
 export function KindSheet({ onPick, onClose }: Pick<Props, 'onPick'> & { onClose: () => void }) {
   const text = useText();

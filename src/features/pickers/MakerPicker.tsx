@@ -26,10 +26,7 @@ export function MakerPicker({ kindId, year, onPick, onPickOther }: Props) {
   const catalog = useCatalog();
   const currentYear = useCurrentYear();
   const [query, setQuery] = useState('');
-  const index = useMemo(
-    () => indexByNames(catalog.makers, (maker) => searchWordsOfMaker(maker)),
-    [catalog],
-  );
+  const index = useMemo(() => indexByNames(catalog.makers, searchWordsOfMaker), [catalog]);
 
   function optionFor(maker: Maker): Option {
     const figure =
